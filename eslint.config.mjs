@@ -1,0 +1,73 @@
+import reactHooks from 'eslint-plugin-react-hooks';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', 'test/**', 'e2e/**'];
+
+const banned = (regex, message, allowTypeImports = false) => ({ regex, message, allowTypeImports });
+const outsideSrc = banned('^node:|(^|/)(server|web|bench|test)(/|$)', 'The app imports only from src/.');
+const imports = (files, patterns, ignores = []) => ({
+  files,
+  ignores: [...TESTS, ...ignores],
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+const notInHermes = 'Hermes lacks this, or gets Turkish wrong with it.';
+
+export default tseslint.config(
+  { ignores: ['dist', 'android', 'ios', 'test-results'] },
+  tseslint.configs.recommended,
+  { rules: { eqeqeq: 'error' } },
+  { files: ['**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**'],
+    ignores: TESTS,
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'structuredClone', 'TextDecoder', 'window', 'document', 'localStorage'].map((name) => ({
+          name,
+          message: notInHermes,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toSorted',
+          'groupBy',
+          'toLocaleLowerCase',
+          'toLocaleUpperCase',
+          'PluralRules',
+          'RelativeTimeFormat',
+        ].map((property) => ({ property, message: notInHermes })),
+      ],
+    },
+  },
+  imports(['src/navigation/**'], [outsideSrc]),
+  imports(
+    ['src/component/**'],
+    [
+      outsideSrc,
+      banned('/navigation(/|$)', 'Screens may import only route types from navigation.', true),
+      banned('^axios$', 'Screens reach the server through src/api.'),
+    ],
+  ),
+  imports(['src/api/**'], [outsideSrc, banned('/(component|navigation)(/|$)', 'src/api knows no screens.')]),
+  imports(['src/api/contract/**'], [banned('^(?!zod$|\\./)', 'The contract imports only zod and itself.')]),
+  imports(
+    ['server/**'],
+    [banned('/src/(?!api/contract/)|^react', 'The server imports only src/api/contract.')],
+  ),
+);

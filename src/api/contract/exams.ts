@@ -1,0 +1,64 @@
+import type { Exam, ExamConfig } from './schemas';
+
+export type ExamConfigs = Record<Exam, ExamConfig>;
+
+type Particulars = Pick<
+  ExamConfig,
+  'scoreTypes' | 'scoreMin' | 'scoreMax' | 'maxPreferences' | 'scoreMargin'
+>;
+
+const config = (exam: Exam, particulars: Particulars & Partial<ExamConfig>): ExamConfig => ({
+  exam,
+  currentYear: 2026,
+  rankRequired: false,
+  scoreMarginSlope: 0,
+  scoreLimit: null,
+  sample: false,
+  dataYear: null,
+  catalogueChangedAt: '2026-01-01T00:00:00.000Z',
+  ...particulars,
+});
+
+const PERCENT = { scoreMin: 0, scoreMax: 100, maxPreferences: 30 };
+
+/** What a new database starts with, and what the app uses until it has reached a server. */
+export const DEFAULT_CONFIGS: ExamConfigs = {
+  YKS: config('YKS', {
+    scoreTypes: ['TYT', 'SAY', 'EA', 'SÖZ', 'DİL'],
+    scoreMin: 100,
+    scoreMax: 590,
+    maxPreferences: 24,
+    scoreMargin: 20,
+    rankRequired: true,
+  }),
+  DGS: config('DGS', {
+    scoreTypes: ['SAY', 'EA', 'SÖZ'],
+    scoreMin: 100,
+    scoreMax: 600,
+    maxPreferences: 30,
+    scoreMargin: 16,
+  }),
+  LGS: config('LGS', {
+    scoreTypes: ['LGS'],
+    scoreMin: 100,
+    scoreMax: 500,
+    maxPreferences: 10,
+    scoreMargin: 3,
+    scoreMarginSlope: 0.13,
+  }),
+  TUS: config('TUS', { ...PERCENT, scoreTypes: ['K', 'T'], scoreMargin: 5, scoreLimit: 45 }),
+  DUS: config('DUS', { ...PERCENT, scoreTypes: ['DUS'], scoreMargin: 1.5, scoreLimit: 45 }),
+  MSU: config('MSU', {
+    scoreTypes: ['SAY', 'EA', 'SÖZ', 'GENEL'],
+    scoreMin: 100,
+    scoreMax: 500,
+    maxPreferences: 10,
+    scoreMargin: 20,
+  }),
+  KPSS: config('KPSS', { ...PERCENT, scoreTypes: ['P3', 'P93', 'P94'], scoreMargin: 5 }),
+};
+
+export const byExam = (configs: ExamConfig[]): ExamConfigs => ({
+  ...DEFAULT_CONFIGS,
+  ...Object.fromEntries(configs.map((each) => [each.exam, each])),
+});

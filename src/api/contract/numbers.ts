@@ -1,0 +1,17 @@
+/** A score as typed. Scores stay below 1,000, so a comma or a point is always the decimal mark. NaN if unreadable. */
+export function parseDecimal(text: string): number {
+  const typed = text.trim();
+  return /^\d+([.,]\d*)?$/.test(typed) ? Number(typed.replace(',', '.')) : NaN;
+}
+
+/** A rank or a count as typed. A mark is accepted only between groups of three digits. NaN if unreadable. */
+export function parseWhole(text: string): number {
+  const typed = text.trim();
+  if (/^\d+$/.test(typed)) return Number(typed);
+  return /^[1-9]\d{0,2}([.,'’\s])\d{3}(\1\d{3})*$/.test(typed) ? Number(typed.replace(/\D/g, '')) : NaN;
+}
+
+export function round(value: number, decimals: number): number {
+  const unit = 10 ** decimals;
+  return Math.round(value * unit) / unit;
+}

@@ -1,0 +1,73 @@
+import type { ExamConfig, ExamResult, Program, ProgramYearStat } from './schemas';
+
+export const FIRST_YEAR = 2000;
+export const MAX_RANK = 10_000_000;
+export const SCORE_DECIMALS = 5;
+
+type ResultValues = Pick<ExamResult, 'year' | 'scoreType' | 'score' | 'rank'>;
+export type ResultProblem =
+  'year_invalid' | 'score_type_invalid' | 'score_out_of_range' | 'rank_required' | 'rank_invalid';
+
+export const isYear = (year: number, latest: number): boolean =>
+  Number.isInteger(year) && year >= FIRST_YEAR && year <= latest;
+
+export const isScore = (score: number, config: ExamConfig): boolean =>
+  score >= config.scoreMin && score <= config.scoreMax;
+
+export const isRank = (rank: number): boolean => Number.isInteger(rank) && rank >= 1 && rank <= MAX_RANK;
+
+export function resultProblems({ year, scoreType, score, rank }: ResultValues, config: ExamConfig) {
+  const problems: ResultProblem[] = [];
+  if (!isYear(year, config.currentYear)) problems.push('year_invalid');
+  if (!config.scoreTypes.includes(scoreType)) problems.push('score_type_invalid');
+  if (!isScore(score, config)) problems.push('score_out_of_range');
+  if (rank === null && config.rankRequired) problems.push('rank_required');
+  if (rank !== null && !isRank(rank)) problems.push('rank_invalid');
+  return problems;
+}
+
+type Sitting = Pick<ExamResult, 'exam' | 'year'>;
+
+/** The result that a list uses for a score type: the newest that is not later than the list's year. */
+export function resultFor<R extends Sitting & ResultValues>(results: R[], list: Sitting, scoreType: string) {
+  let newest: R | undefined;
+  for (const result of results) {
+    if (result.exam !== list.exam || result.scoreType !== scoreType || result.year > list.year) continue;
+    if (!newest || result.year > newest.year) newest = result;
+  }
+  return newest;
+}
+
+/** The results that a run of this list uses. */
+export function resultsUsed(results: ExamResult[], list: Sitting, programs: Pick<Program, 'scoreType'>[]) {
+  const scoreTypes = [...new Set(programs.map((program) => program.scoreType))].sort();
+  return scoreTypes.flatMap((scoreType) => resultFor(results, list, scoreType) ?? []);
+}
+
+export const sameOrder = <T>(a: T[], b: T[]): boolean =>
+  a.length === b.length && a.every((value, index) => value === b[index]);
+
+/** Whether two sets of results would give the same run, however often they were saved. */
+export function sameResults(a: ResultValues[], b: ResultValues[]): boolean {
+  const values = ({ year, scoreType, score, rank }: ResultValues) => [year, scoreType, score, rank];
+  return sameOrder(a.flatMap(values), b.flatMap(values));
+}
+
+export type AddProblem = 'duplicate_program' | 'program_retired' | 'list_full' | 'result_missing';
+
+/** Why a program may not join a list. Items already on a list are never judged again. */
+export function addProblem(
+  program: Pick<Program, 'id' | 'active' | 'scoreType'>,
+  list: Sitting & { programIds: string[] },
+  results: ExamResult[],
+  config: ExamConfig,
+): AddProblem | undefined {
+  if (list.programIds.includes(program.id)) return 'duplicate_program';
+  if (!program.active) return 'program_retired';
+  if (list.programIds.length >= config.maxPreferences) return 'list_full';
+  return resultFor(results, list, program.scoreType) ? undefined : 'result_missing';
+}
+
+/** A program that did not fill has no cut-off: its minimum score is only that of the last to apply. */
+export const isUnderFilled = (stat: ProgramYearStat | undefined): boolean =>
+  stat !== undefined && stat.quota !== null && stat.placed !== null && stat.placed < stat.quota;
