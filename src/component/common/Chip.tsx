@@ -1,0 +1,77 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { layout, TARGET, useAppTheme } from './theme';
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  /** A `button` chip opens a menu, and `name` says of what when the label shows only the chosen value. */
+  role: 'radio' | 'checkbox' | 'button';
+  name?: string;
+  onPress(): void;
+}
+
+/** Paper's chip is 32 high and has no radio role. This one looks the same inside a full-size target. */
+export function Chip({ label, selected, role, name, onPress }: ChipProps) {
+  const { colors } = useAppTheme();
+  const color = selected ? colors.onSecondaryContainer : colors.onSurfaceVariant;
+  const fill = selected ? colors.secondaryContainer : 'transparent';
+  const opens = role === 'button';
+  return (
+    <Pressable
+      role={role}
+      aria-label={name && selected ? `${name}: ${label}` : label}
+      aria-checked={opens ? undefined : selected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      <View style={[styles.chip, { backgroundColor: fill, borderColor: selected ? fill : colors.outline }]}>
+        {selected && !opens && <Icon source="check" size={16} color={color} />}
+        <Text variant="labelLarge" style={{ color }}>
+          {label}
+        </Text>
+        {opens && <Icon source="menu-down" size={18} color={color} />}
+      </View>
+    </Pressable>
+  );
+}
+
+interface ChoiceProps<T> {
+  name: string;
+  options: readonly T[];
+  value: T | undefined;
+  labelOf?(option: T): string;
+  onChange(option: T): void;
+}
+
+export function ChipChoice<T>({ name, options, value, labelOf = String, onChange }: ChoiceProps<T>) {
+  return (
+    <View role="radiogroup" aria-label={name} style={layout.wrap}>
+      {options.map((option) => (
+        <Chip
+          key={labelOf(option)}
+          role="radio"
+          label={labelOf(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    minWidth: TARGET,
+    minHeight: 34,
+    paddingHorizontal: 12,
+    borderRadius: 8,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,42 @@
+import { SCORE_DECIMALS } from '../../api/contract/rules';
+import type { Exam } from '../../api/contract/schemas';
+import type { Sitting } from '../../api/slices/lists';
+import type { ResultIdentity } from '../../api/slices/results';
+
+// A browser names its language on `navigator`; a phone has only Intl.
+const deviceLocale = globalThis.navigator?.language ?? Intl.DateTimeFormat().resolvedOptions().locale;
+export const language = /^tr\b/i.test(deviceLocale) ? 'tr' : 'en';
+
+const locale = language === 'tr' ? 'tr-TR' : 'en-GB';
+const exact = new Intl.NumberFormat(locale, { maximumFractionDigits: SCORE_DECIMALS });
+const short = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+const dateAndTime = new Intl.DateTimeFormat(locale, {
+  day: 'numeric',
+  month: 'long',
+  hour: '2-digit',
+  minute: '2-digit',
+});
+
+/** A missing figure is a dash, never a zero. */
+export const figure = (value: number | null | undefined) =>
+  typeof value === 'number' ? exact.format(value) : '–';
+
+/** For estimates, whose further decimals would mean nothing. */
+export const roughly = (value: number) => short.format(value);
+
+/** Out of 100. Rounding never makes a share look impossible, certain, or enough for the expected placement. */
+export function hundredths(share: number): number {
+  const highest = share < 0.5 ? 49 : share < 1 ? 99 : 100;
+  return Math.min(highest, Math.max(Math.round(share * 100), share > 0 ? 1 : 0));
+}
+
+export const moment = (time: string) => dateAndTime.format(new Date(time));
+
+export const examName = (exam: Exam) => (exam === 'MSU' ? 'MSÜ' : exam);
+
+export const sittingName = ({ exam, year }: Sitting) => `${examName(exam)} ${year}`;
+
+export const resultName = (result: ResultIdentity) =>
+  result.scoreType === result.exam ? sittingName(result) : `${sittingName(result)} ${result.scoreType}`;
+
+export const joined = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

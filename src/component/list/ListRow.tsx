@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { resultFor } from '../../api/contract/rules';
+import type { Program } from '../../api/contract/schemas';
+import { useAppSelector } from '../../api/hooks';
+import { selectResults, selectStaleness } from '../../api/selectors';
+import { idsOf, listKey, type Sitting } from '../../api/slices/lists';
+import { ChanceBadge, Position, ProgramName } from '../common/programParts';
+import { t } from '../common/strings';
+import { SwipeRow } from '../common/SwipeRow';
+import { GAP, layout, useAppTheme } from '../common/theme';
+
+export const ROW_ACTIONS = [
+  { name: 'moveUp', icon: 'arrow-up', label: t.list.moveUp },
+  { name: 'moveDown', icon: 'arrow-down', label: t.list.moveDown },
+  { name: 'remove', icon: 'delete-outline', label: t.list.remove },
+] as const;
+
+export type RowAction = (typeof ROW_ACTIONS)[number]['name'] | 'open' | 'menu';
+
+interface ItemProps {
+  list: Sitting;
+  program: Program;
+}
+
+// The position and the chance read the store themselves, so that a reorder redraws them and not whole rows.
+function LivePosition({ list, program }: ItemProps) {
+  const index = useAppSelector(({ user }) =>
+    idsOf(user.lists.byKey[listKey(list)]?.programs ?? []).indexOf(program.id),
+  );
+  return <Position value={index + 1} />;
+}
+
+function Chance({ list, program }: ItemProps) {
+  const { colors } = useAppTheme();
+  const hasResult = useAppSelector((state) => !!resultFor(selectResults(state), list, program.scoreType));
+  const outcome = useAppSelector(({ user }) =>
+    user.runs[listKey(list)]?.outcomes.find((each) => each.programId === program.id),
+  );
+  const stale = useAppSelector((state) => !!selectStaleness(state, list));
+  if (program.active && hasResult)
+    return outcome && <ChanceBadge outcome={outcome} stale={stale} withPercent />;
+  return (
+    <Text variant="bodyMedium" style={{ color: colors.error }}>
+      {program.active ? t.simulation.noResult(program.scoreType) : t.simulation.retired}
+    </Text>
+  );
+}
+
+interface ListRowProps extends ItemProps {
+  dragging: boolean;
+  onDrag(): void;
+  onAction(action: RowAction, program: Program): void;
+}
+
+export const ListRow = memo(function ListRow({ list, program, dragging, onDrag, onAction }: ListRowProps) {
+  const { colors } = useAppTheme();
+  const held = { backgroundColor: colors.secondaryContainer };
+  const pressed = { backgroundColor: colors.elevation.level1 };
+  return (
+    <SwipeRow enabled={!dragging} onSwipe={() => onAction('remove', program)}>
+      {(unlessSwiped) => (
+        <View
+          testID="list-row"
+          style={[styles.row, { borderColor: colors.outlineVariant }, dragging && held]}
+        >
+          <Pressable
+            role="button"
+            accessibilityActions={ROW_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              onAction(nativeEvent.actionName as RowAction, program)
+            }
+            onPress={unlessSwiped(() => onAction('open', program))}
+            onLongPress={unlessSwiped(onDrag)}
+            delayLongPress={300}
+            style={(state) => [styles.body, state.pressed && !dragging && pressed]}
+          >
+            <LivePosition list={list} program={program} />
+            <View style={styles.text}>
+              <ProgramName program={program} />
+              <Chance list={list} program={program} />
+            </View>
+          </Pressable>
+          <Pressable
+            role="button"
+            aria-label={t.list.actions(`${program.name}, ${program.institution}`)}
+            onPress={unlessSwiped(() => onAction('menu', program))}
+            style={(state) => [styles.menu, state.pressed && pressed]}
+          >
+            <Icon source="dots-vertical" size={24} color={colors.onSurfaceVariant} />
+          </Pressable>
+        </View>
+      )}
+    </SwipeRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth, userSelect: 'none' },
+  body: { ...layout.item, flex: 1, flexDirection: 'row', gap: GAP, paddingRight: 0 },
+  text: { flex: 1, gap: 6 },
+  menu: { width: 48, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,49 @@
+import { ScrollView, View } from 'react-native';
+import { Divider, Icon, Text, TouchableRipple } from 'react-native-paper';
+import { type ExamConfig, EXAMS } from '../../api/contract/schemas';
+import { useAppSelector } from '../../api/hooks';
+import type { TabProps } from '../../navigation/routes';
+import { examName } from '../common/format';
+import { Heading, Muted, Panel } from '../common/parts';
+import { t } from '../common/strings';
+import { layout, useAppTheme } from '../common/theme';
+
+function dataYearOf({ sample, dataYear, currentYear }: ExamConfig): string {
+  if (dataYear === null) return t.more.unknownYear;
+  return sample ? t.more.sampleYear(currentYear) : t.more.dataYear(currentYear, dataYear);
+}
+
+export function MoreScreen({ navigation }: TabProps<'More'>) {
+  const { colors } = useAppTheme();
+  const configs = useAppSelector((state) => state.user.configs);
+  return (
+    <ScrollView>
+      <TouchableRipple role="button" onPress={() => navigation.navigate('Privacy')}>
+        <View style={[layout.page, layout.row]}>
+          <Icon source="shield-lock-outline" size={24} color={colors.primary} />
+          <Text variant="titleMedium" style={layout.fill}>
+            {t.privacy.title}
+          </Text>
+          <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />
+        </View>
+      </TouchableRipple>
+      <Divider />
+      <View style={layout.page}>
+        <Panel>
+          <Heading>{t.more.disclaimer}</Heading>
+          <Text variant="bodyMedium">{t.disclaimer}</Text>
+          <Text variant="bodyMedium">{t.more.accuracy}</Text>
+        </Panel>
+        <View style={layout.stack}>
+          <Heading>{t.more.dataYears}</Heading>
+          {EXAMS.map((exam) => (
+            <View key={exam}>
+              <Text variant="titleSmall">{examName(exam)}</Text>
+              <Muted variant="bodyMedium">{dataYearOf(configs[exam])}</Muted>
+            </View>
+          ))}
+        </View>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,56 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { acceptDisclaimer } from '../../api/actions';
+import { EXAMS } from '../../api/contract/schemas';
+import { useAppDispatch } from '../../api/hooks';
+import { examName, joined } from '../common/format';
+import { BottomBar, Button, Heading, Muted, Panel } from '../common/parts';
+import { t } from '../common/strings';
+import { GUTTER, layout, useAppTheme } from '../common/theme';
+
+const STEP_ICONS = ['file-document-edit-outline', 'chart-line', 'format-list-numbered'];
+
+export function OnboardingScreen() {
+  const dispatch = useAppDispatch();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[layout.fill, { paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={[layout.page, styles.centred]} tabIndex={0}>
+        <View style={layout.stack}>
+          <Text variant="labelLarge" style={{ color: colors.primary }}>
+            {joined(...EXAMS.map(examName))}
+          </Text>
+          <Text variant="headlineLarge" role="heading">
+            {t.appName}
+          </Text>
+          <Muted variant="bodyLarge">{t.onboarding.lead}</Muted>
+        </View>
+        {t.onboarding.steps.map((step, index) => (
+          <View key={step} style={[layout.row, styles.step]}>
+            <Icon source={STEP_ICONS[index]} size={24} color={colors.primary} />
+            <Text variant="bodyLarge" style={layout.fill}>
+              {step}
+            </Text>
+          </View>
+        ))}
+        <Panel>
+          <Heading>{t.onboarding.disclaimerTitle}</Heading>
+          <Text variant="bodyMedium">{t.disclaimer}</Text>
+        </Panel>
+        <Muted>{t.onboarding.data}</Muted>
+      </ScrollView>
+      <BottomBar inset={insets.bottom}>
+        <Button mode="contained" onPress={() => dispatch(acceptDisclaimer())}>
+          {t.onboarding.accept}
+        </Button>
+      </BottomBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  step: { gap: GUTTER },
+});

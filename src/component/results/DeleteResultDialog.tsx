@@ -1,0 +1,23 @@
+import type { ResultIdentity } from '../../api/slices/results';
+import { ConfirmDialog } from '../common/dialogs';
+import { resultName } from '../common/format';
+import { t } from '../common/strings';
+
+export function DeleteResultDialog({
+  result,
+  ...handlers
+}: {
+  result: ResultIdentity;
+  onConfirm(): void;
+  onDismiss(): void;
+}) {
+  return (
+    <ConfirmDialog
+      {...handlers}
+      destructive
+      title={t.results.deleteTitle}
+      body={t.results.deleteBody(resultName(result))}
+      confirm={t.common.delete}
+    />
+  );
+}

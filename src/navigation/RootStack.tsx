@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useAppSelector } from '../api/hooks';
+import { Header } from '../component/common/Header';
+import { t } from '../component/common/strings';
+import { useAppTheme } from '../component/common/theme';
+import { DeletionScreen } from '../component/more/DeletionScreen';
+import { PrivacyScreen } from '../component/more/PrivacyScreen';
+import { OnboardingScreen } from '../component/onboarding/OnboardingScreen';
+import { ProgramScreen } from '../component/program/ProgramScreen';
+import { ResultFormScreen } from '../component/results/ResultFormScreen';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const titled = (title: string): NativeStackNavigationOptions => ({
+  headerShown: true,
+  header: ({ navigation }) => <Header title={title} onBack={navigation.goBack} />,
+});
+
+/** The account's stage picks the screens, so none of them outlives a deletion. */
+export function RootStack() {
+  const stage = useAppSelector((state) => state.user.account.stage);
+  const { dark, colors } = useAppTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
+    }),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ formatter: () => t.appName }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        {stage === 'deleting' && <Stack.Screen name="Deletion" component={DeletionScreen} />}
+        {stage === 'active' && (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ResultForm" component={ResultFormScreen} />
+            <Stack.Screen name="Program" component={ProgramScreen} options={titled(t.program.title)} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} options={titled(t.privacy.title)} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

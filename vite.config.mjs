@@ -1,0 +1,22 @@
+import path from 'node:path';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+const inWeb = (file) => path.join(import.meta.dirname, 'web', file);
+
+export default defineConfig({
+  root: 'web',
+  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  resolve: {
+    alias: {
+      'react-native-device-info': inWeb('deviceInfo.ts'),
+      'react-native-linear-gradient': inWeb('linearGradient.ts'),
+    },
+  },
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: { checks: { pluginTimings: false } },
+  },
+});
