@@ -52,6 +52,10 @@ function numberOf(cell: Cell, parse: (text: string) => number): number | null {
 /** Exports often write whole numbers as 57653.0 or 57653,00. */
 const parseCount = (text: string) => parseWhole(text.replace(/[.,]00?\s*$/, ''));
 
+/** Some exports write 389.52654 as 3.8952654E+02. */
+const parseScore = (text: string) =>
+  /^\s*\d([.,]\d+)?e\+?\d+\s*$/i.test(text) ? Number(text.replace(',', '.')) : parseDecimal(text);
+
 function institutionTypeOf(text: string): Program['institutionType'] {
   const type = fold(text);
   if (/^(state|devlet|kamu)$/.test(type)) return 'state';
@@ -78,7 +82,7 @@ function cellReaders(): Readers {
   const rank = (cell: Cell) =>
     checked(numberOf(cell, parseCount), isRank, 'must be a whole rank of 1 or more, or empty');
   const score = (cell: Cell, config: ExamConfig) => {
-    const value = numberOf(cell, parseDecimal);
+    const value = numberOf(cell, parseScore);
     if (value === null) return null;
     if (value > 0 && isScore(value, config)) return round(value, SCORE_DECIMALS);
     return refuse(`must be a score from ${config.scoreMin} to ${config.scoreMax} other than 0, or empty`);
@@ -127,7 +131,7 @@ export function readRows(
   const columns = (Object.keys(readers) as Column[])
     .filter((column) => positions[column] !== undefined || fromTitle[column])
     .map((column) => ({ column, position: positions[column], read: readers[column] }));
-  const width = Math.max(...Object.values(positions)) + 1;
+  const width = sheet.header.length;
   const codeAt = positions.code as number;
 
   sheet.forEachRow((cells, rowNumber) => {
@@ -142,17 +146,16 @@ export function readRows(
       } catch (error) {
         if (!(error instanceof CellError)) throw error;
         if (isAside(cells)) return;
-        if (cells.length < width) break;
+        if (cells.length !== width) break;
         throw new InputError(`${where()}, column ${column}: ${quoted(cell)} ${error.message}.`);
       }
       if (column === 'exam') config = configs[row.exam as CatalogueRow['exam']];
     }
-    if (cells.length < width || !cells.slice(sheet.header.length).every(isBlank)) {
+    // Even a spare empty cell is refused: an unquoted decimal comma makes one, and shifts a score into a rank.
+    if (cells.length !== width) {
       const cause =
         cells.length < width ? 'the file may be cut short' : 'a value with the delimiter in it needs quotes';
-      throw new InputError(
-        `${where()}: ${cells.length} cells under ${sheet.header.length} columns; ${cause}.`,
-      );
+      throw new InputError(`${where()}: ${cells.length} cells under ${width} columns; ${cause}.`);
     }
     visit(row as CatalogueRow, rowNumber);
   });

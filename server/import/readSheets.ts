@@ -47,17 +47,16 @@ function csvSheets(file: string, bytes: Buffer): Sheet[] {
   let filled = 0;
   for (const line = /[\p{L}\d].*/gu; line.test(text);) checkRows(file, filled++ - above);
 
+  const options = { delimiter, relax_quotes: true, ltrim: delimiter !== '\t', rtrim: delimiter !== '\t' };
   const forEachRow: Sheet['forEachRow'] = (visit) => {
     let last = above + 1;
     try {
       parse(text, {
-        delimiter,
+        ...options,
         record_delimiter: ['\r\n', '\n', '\r'],
         from_line: above + 2,
         relax_column_count: true,
-        relax_quotes: true,
         skip_empty_lines: true,
-        ltrim: delimiter !== '\t',
         on_record: (cells, { lines: row }) => void visit(cells, (last = row)),
       });
     } catch (error) {
@@ -66,7 +65,8 @@ function csvSheets(file: string, bytes: Buffer): Sheet[] {
     }
   };
   const title = lines.slice(0, above).join(' ');
-  return [{ name: file, title, header: lines[above].split(delimiter), headerRow: above + 1, forEachRow }];
+  const [header] = parse(lines[above], options);
+  return [{ name: file, title, header, headerRow: above + 1, forEachRow }];
 }
 
 async function workbookSheets(file: string, bytes: Buffer): Promise<Sheet[]> {
