@@ -13,7 +13,8 @@ export interface Tables {
   exam: { exam: Exam; config: string };
   /** `data` is a CatalogueProgram as JSON. */
   program: { seq: Generated<number>; id: string; exam: Exam; data: string };
-  account: { seq: Generated<number>; id: string; deviceHash: string; createdAt: number };
+  /** Every column has a fixed width; accounts.ts says why. */
+  account: { seq: Generated<number>; id: string; deviceHash: string; deviceHint: string; createdAt: string };
   /** A deleted result keeps its row with no score, so that an older write cannot bring it back. */
   result: {
     id: string;
@@ -27,7 +28,7 @@ export interface Tables {
   };
   /** `programs` is a JSON array of program seqs in preference order: a pool loads one row a list. */
   list: { id: string; account: number; exam: Exam; year: number; programs: string; updatedAt: number };
-  /** `report` holds a done run's results and outcomes as JSON. */
+  /** A done run has `outcomes`, as JSON. */
   run: {
     id: string;
     listId: string;
@@ -36,7 +37,7 @@ export interface Tables {
     finishedAt: number | null;
     staleAt: number | null;
     catalogueChangedAt: string;
-    report: string | null;
+    outcomes: string | null;
   };
 }
 

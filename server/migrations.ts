@@ -22,9 +22,11 @@ export const migrations: Record<string, Migration> = {
         schema
           .createTable('account')
           .addColumn('seq', 'integer', serial)
-          .addColumn('id', 'text', unique)
-          .addColumn('deviceHash', 'text', unique)
-          .addColumn('createdAt', 'bigint', required),
+          .addColumn('id', 'text', required)
+          .addColumn('deviceHash', 'text', required)
+          .addColumn('deviceHint', 'text', required)
+          .addColumn('createdAt', 'text', required),
+        schema.createIndex('account_deviceHint').on('account').column('deviceHint'),
         schema
           .createTable('result')
           .addColumn('id', 'text', key)
@@ -55,7 +57,7 @@ export const migrations: Record<string, Migration> = {
           .addColumn('finishedAt', 'bigint')
           .addColumn('staleAt', 'bigint')
           .addColumn('catalogueChangedAt', 'text', required)
-          .addColumn('report', 'text'),
+          .addColumn('outcomes', 'text'),
       ];
       for (const statement of statements) await statement.execute();
     },

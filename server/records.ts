@@ -1,24 +1,10 @@
-// What results and lists have in common: ownership, ids, and the rule that the later edit wins.
+// What results and lists have in common: ids, and the rule that the later edit wins.
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Exam, ExamResult } from '../src/api/contract/schemas';
-import { type Database, isoTime, type Tables, write } from './database';
-import { accountDeleted, notFound } from './errors';
-
-export interface Account {
-  seq: number;
-  id: string;
-}
-
-export const findAccount = (db: Database, id: string): Promise<Account | undefined> =>
-  db.selectFrom('account').select(['seq', 'id']).where('id', '=', id).executeTakeFirst();
-
-/** A transaction for an account that may have been deleted while the write waited its turn. */
-export const writeFor = <T>(db: Database, account: Account, work: (trx: Database) => Promise<T>) =>
-  write(db, async (trx) => {
-    if (!(await findAccount(trx, account.id))) throw accountDeleted();
-    return work(trx);
-  });
+import type { Account } from './accounts';
+import { type Database, isoTime, type Tables } from './database';
+import { notFound } from './errors';
 
 /** The id that a record is saved under: the stored one, else the client's if it is an unused UUID, else a new one. */
 export async function canonicalId(

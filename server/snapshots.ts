@@ -50,7 +50,7 @@ export class Snapshots {
   async start(): Promise<void> {
     const configs = await this.currentConfigs();
     await Promise.all([this.catalogue.get(), this.popularity.get()]);
-    this.inBackground(this.warmPools(configs));
+    void this.inBackground(this.warmPools(configs));
     this.timers.push(
       setInterval(() => this.inBackground(this.watch()), WATCH_INTERVAL_MS),
       setInterval(() => this.inBackground(this.recount()), POPULARITY_INTERVAL_MS),
@@ -75,7 +75,7 @@ export class Snapshots {
         sitting.offers.changed();
         sitting.pool.changed(true);
       }
-      if (configs[exam].currentYear !== before[exam].currentYear) this.inBackground(this.recount());
+      if (configs[exam].currentYear !== before[exam].currentYear) void this.inBackground(this.recount());
     }
     return configs;
   }

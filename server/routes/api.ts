@@ -1,8 +1,8 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { FastifyBaseLogger, FastifyInstance, FastifyTypeProvider } from 'fastify';
 import { z } from 'zod';
+import type { Account } from '../accounts';
 import type { Database } from '../database';
-import type { Account } from '../records';
 import type { Snapshots } from '../snapshots';
 
 interface ZodTypes extends FastifyTypeProvider {

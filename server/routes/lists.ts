@@ -6,11 +6,12 @@ import {
   listRequestSchema,
   type PreferenceList,
 } from '../../src/api/contract/schemas';
+import { type Account, writeFor } from '../accounts';
 import { programsById, programsOfList, type StoredProgram, summarize } from '../catalogue/program';
 import { readConfig, readConfigs } from '../catalogue/settings';
 import { isoTime, type Tables } from '../database';
 import { ApiError } from '../errors';
-import { type Account, canonicalId, resultsOf, winningStamp, writeFor } from '../records';
+import { canonicalId, resultsOf, winningStamp } from '../records';
 import { markListChanged, readRun, startRun } from '../simulation/runs';
 import { type Api, idParams, type Services } from './api';
 

@@ -14,11 +14,12 @@ import {
   resultRequestSchema,
   type StoredResult,
 } from '../../src/api/contract/schemas';
+import { type Account, writeFor } from '../accounts';
 import { readConfig } from '../catalogue/settings';
 import { type Database, isoTime, type Tables } from '../database';
 import { ApiError, notFound } from '../errors';
-import { type Account, canonicalId, selectResults, toResult, winningStamp, writeFor } from '../records';
-import { markResultsChanged } from '../simulation/runs';
+import { canonicalId, selectResults, toResult, winningStamp } from '../records';
+import { changeResults } from '../simulation/runs';
 import { type Api, idParams, type Services } from './api';
 
 type Row = Tables['result'];
@@ -42,12 +43,13 @@ function present(account: Account, { score, ...row }: Row): StoredResult {
 
 async function save(db: Database, account: Account, row: Row): Promise<void> {
   const { score, rank, updatedAt } = row;
-  await db
-    .insertInto('result')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ score, rank, updatedAt }))
-    .execute();
-  await markResultsChanged(db, account, row.exam);
+  await changeResults(db, account, row.exam, () =>
+    db
+      .insertInto('result')
+      .values(row)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ score, rank, updatedAt }))
+      .execute(),
+  );
 }
 
 const find = (db: Database, where: Partial<Row>) =>

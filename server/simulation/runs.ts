@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { resultsUsed, sameResults } from '../../src/api/contract/rules';
-import type { Exam, ExamConfig, SimulationRun } from '../../src/api/contract/schemas';
+import type { Exam, ExamConfig, SimulationOutcome, SimulationRun } from '../../src/api/contract/schemas';
+import { type Account, writeFor } from '../accounts';
 import { programsOfList } from '../catalogue/program';
 import { readConfig } from '../catalogue/settings';
 import { type Database, isoTime, type Tables, write } from '../database';
 import { notFound } from '../errors';
-import { type Account, resultsOf, writeFor } from '../records';
+import { resultsOf } from '../records';
 import { waitAtMost } from '../snapshot';
 import type { Snapshots } from '../snapshots';
-import { type Report, simulate } from './simulate';
+import { simulate } from './simulate';
 
 type RunRow = Tables['run'];
 
@@ -32,7 +33,7 @@ function toRun(row: RunRow, config: ExamConfig): SimulationRun {
     finishedAt: finishedAt === null ? null : isoTime(finishedAt),
     staleAt: row.staleAt !== null ? isoTime(row.staleAt) : outdated ? config.catalogueChangedAt : null,
     catalogueChangedAt: row.catalogueChangedAt,
-    ...(row.report && (JSON.parse(row.report) as Report)),
+    ...(row.outcomes && { outcomes: JSON.parse(row.outcomes) as SimulationOutcome[] }),
   };
 }
 
@@ -44,10 +45,20 @@ const selectRuns = (db: Database, account: Account) =>
     .select(['exam', 'year', 'programs'])
     .where('account', '=', account.seq);
 
+const resultsUsedBy = async (
+  db: Database,
+  account: Account,
+  list: Pick<Tables['list'], 'exam' | 'year' | 'programs'>,
+) => resultsUsed(await resultsOf(db, account, list.exam), list, await programsOfList(db, list));
+
 export async function readRun(db: Database, account: Account, id: string): Promise<SimulationRun> {
   const row = await selectRuns(db, account).where('run.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('run');
-  return toRun(row, await readConfig(db, row.exam));
+  const run = toRun(row, await readConfig(db, row.exam));
+  // A run stores no score or rank. Until an edit makes it stale, the account's results are those that it used.
+  return row.outcomes && row.staleAt === null
+    ? { ...run, results: await resultsUsedBy(db, account, row) }
+    : run;
 }
 
 const update = (db: Database, id: string, changes: Partial<RunRow>) =>
@@ -67,13 +78,13 @@ async function execute(
     if (!(await waitAtMost(ANSWER_WAIT_MS / 2, ready)))
       await write(db, (trx) => update(trx, id, { status: 'running' }));
     const [{ pool, offers }, { trackRecords }] = await ready;
-    // The list is read in the transaction that stores the report, so no edit can fall between the two.
+    // The list is read in the transaction that stores the outcomes, so no edit can fall between the two.
     await write(db, async (trx) => {
       const run = await selectRuns(trx, account).where('run.id', '=', id).executeTakeFirst();
       if (!run || !isActive(run)) return;
       const programs = await programsOfList(trx, run);
       const results = await resultsOf(trx, account, run.exam);
-      const report = simulate(
+      const outcomes = simulate(
         { account: account.seq, programs, results },
         { pool, offers, trackRecords: trackRecords[run.exam] },
       );
@@ -81,7 +92,7 @@ async function execute(
       await update(trx, id, {
         status: 'done',
         finishedAt: Date.now(),
-        report: JSON.stringify(report),
+        outcomes: JSON.stringify(outcomes),
         catalogueChangedAt,
       });
     });
@@ -128,12 +139,18 @@ export async function markListChanged(db: Database, listId: string): Promise<voi
     .execute();
 }
 
-/** Marks the runs that would now use other results. */
-export async function markResultsChanged(db: Database, account: Account, exam: Exam): Promise<void> {
+/** Makes a change to an exam's results, and marks the runs that would now use other ones. */
+export async function changeResults(
+  db: Database,
+  account: Account,
+  exam: Exam,
+  change: () => Promise<unknown>,
+) {
   const runs = await selectRuns(db, account).where('exam', '=', exam).where('staleAt', 'is', null).execute();
-  for (const run of runs) {
-    if (!run.report) continue;
-    const used = resultsUsed(await resultsOf(db, account, exam), run, await programsOfList(db, run));
-    if (!sameResults(used, (JSON.parse(run.report) as Report).results)) await markListChanged(db, run.listId);
+  const used = () => Promise.all(runs.map((run) => resultsUsedBy(db, account, run)));
+  const before = await used();
+  await change();
+  for (const [index, after] of (await used()).entries()) {
+    if (!sameResults(before[index], after)) await markListChanged(db, runs[index].listId);
   }
 }

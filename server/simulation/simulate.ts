@@ -1,21 +1,16 @@
 import { round } from '../../src/api/contract/numbers';
-import { resultFor, resultsUsed, SCORE_DECIMALS } from '../../src/api/contract/rules';
+import { resultFor, SCORE_DECIMALS } from '../../src/api/contract/rules';
 import type { ExamResult, SimulationOutcome } from '../../src/api/contract/schemas';
 import { statOf, type StoredProgram } from '../catalogue/program';
 import { compete, type Offers, type Pool } from './pool';
 import { afterTurnedAway, predict } from './prediction';
 import { likeForLike, type TrackRecords } from './trackRecord';
 
-export interface Report {
-  results: ExamResult[];
-  outcomes: SimulationOutcome[];
-}
-
 /** One account's list against the history and against everyone else's lists. */
 export function simulate(
   { account, programs, results }: { account: number; programs: StoredProgram[]; results: ExamResult[] },
   { pool, offers, trackRecords }: { pool: Pool; offers: Offers; trackRecords: TrackRecords },
-): Report {
+): SimulationOutcome[] {
   const { config, year } = offers;
   const list = { exam: config.exam, year };
   const standing = compete(pool, offers, {
@@ -23,7 +18,7 @@ export function simulate(
     results,
     programs: programs.map((program) => program.seq),
   });
-  const outcomes = programs.map((program, index): SimulationOutcome => {
+  return programs.map((program, index): SimulationOutcome => {
     const result = resultFor(results, list, program.scoreType);
     const { category, probability, reason, projection, margin } = predict(program, year, result, config);
     const record =
@@ -45,5 +40,4 @@ export function simulate(
       placedHere: standing.placedAt === program.seq,
     };
   });
-  return { results: resultsUsed(results, list, programs), outcomes };
 }

@@ -34,8 +34,8 @@ export class Sync {
     this.wantsPull ||= read;
     clearTimeout(this.retry);
     // A request in flight must not delay saving the edit that this call is for.
-if (this.working) void this.storage.flush();
-return (this.working ??= this.work());
+    if (this.working) void this.storage.flush();
+    return (this.working ??= this.work());
   }
 
   stop(): void {

@@ -120,14 +120,15 @@ export const runSimulation =
       let run = await connection.request(simulationRunSchema, {
         method: 'post',
         url: `/lists/${sent.id}/runs`,
+        data: {},
       });
       while (run.status === 'queued' || run.status === 'running') {
         await new Promise((resolve) => setTimeout(resolve, POLL_MS));
         if (getState().user.account.stage !== 'active') return;
         run = await connection.request(simulationRunSchema, { url: `/runs/${run.id}` });
       }
-      const { results, outcomes } = run;
-      if (!results || !outcomes) throw new Failure('server');
+      const { results = [], outcomes } = run;
+      if (!outcomes) throw new Failure('server');
       // The list may have been edited while the run waited, and the run may have seen either version.
       const known = [...sent.programs, ...(getState().user.lists.byKey[key]?.programs ?? [])];
       const programs = outcomes.flatMap(

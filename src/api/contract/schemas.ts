@@ -125,7 +125,7 @@ export const simulationRunSchema = z.object({
   finishedAt: time.nullable(),
   staleAt: time.nullable(),
   catalogueChangedAt: time,
-  /** The caller's results that the run used, one for each score type on the list. */
+  /** The caller's results that the run used, one for each score type on the list. Absent once an edit has made it stale. */
   results: z.array(examResultSchema).optional(),
   outcomes: z.array(outcomeSchema).optional(),
 });
