@@ -1,0 +1,151 @@
+import { test as base, expect } from '@playwright/test';
+import { en } from '../src/component/common/strings/en';
+import { tr } from '../src/component/common/strings/tr';
+import { CATALOGUE } from '../test/catalogue';
+import { hasRealData, realData, Site } from '../test/harness';
+
+/** The app as a person uses it, in either language, by mouse or by touch. */
+class App {
+  constructor(page, site, locale, hasTouch) {
+    Object.assign(this, { page, site, hasTouch, t: locale.startsWith('tr') ? tr : en });
+  }
+
+  button = (name) => this.page.getByRole('button', { name });
+  text = (text) => this.page.getByText(text).filter({ visible: true });
+  field = (name) => this.page.getByRole('textbox', { name });
+  rows = (kind) => this.page.locator(`[data-testid=${kind}-row]:not([aria-hidden=true] *)`);
+  press = (locator) => (this.hasTouch ? locator.tap() : locator.click());
+  tap = (name) => this.press(this.button(name).last());
+  choose = (name) => this.press(this.page.getByRole('radio', { name, exact: true }).last());
+  tab = (name) => this.press(this.page.getByRole('tab', { name: this.t.tabs[name], exact: true }));
+  back = () => this.tap(this.t.common.back);
+
+  async accept() {
+    await this.page.goto(this.site.url);
+    await this.tap(this.t.onboarding.accept);
+  }
+
+  /** The API, signed in as this browser. */
+  async client() {
+    return this.site.signIn(
+      await (await this.page.waitForFunction(() => localStorage.installId)).jsonValue(),
+    );
+  }
+
+  /** Starts as after a reinstall, with data that the account already has on the server. */
+  async startWith(programIds) {
+    const installId = crypto.randomUUID();
+    const client = await this.site.signIn(installId);
+    await client.saveResult('YKS/2026/SAY', 452.3, 35000);
+    if (programIds.length > 0) await client.saveList(programIds);
+    await this.page.goto(this.site.url);
+    await this.page.evaluate((id) => (localStorage.installId = id), installId);
+    await this.tap(this.t.onboarding.accept);
+    await expect(this.text('YKS 2026 SAY')).toBeVisible();
+    return client;
+  }
+
+  async fillResult(exam, scoreType, score, rank = '') {
+    await this.choose(exam);
+    await this.choose(scoreType);
+    await this.field(this.t.results.score).fill(score);
+    await this.field(this.t.results.rank).fill(rank);
+    await this.tap(this.t.results.save);
+  }
+
+  async addResult(...values) {
+    await this.tab('Results');
+    await this.tap(new RegExp(`${this.t.results.addFirst}|${this.t.results.add}`));
+    await this.fillResult(...values);
+  }
+
+  async search(query) {
+    await this.tab('Search');
+    await this.page.getByRole('searchbox').fill(query);
+  }
+
+  async open(query, text = query) {
+    await this.search(query);
+    await this.press(this.rows('program').filter({ hasText: text }).first());
+  }
+
+  async add(query, text) {
+    await this.open(query, text);
+    await this.tap(this.t.program.add);
+    await expect(this.button(this.t.program.viewList)).toBeVisible();
+    await this.back();
+  }
+
+  async simulate() {
+    await this.tab('List');
+    await this.tap(this.t.list.run);
+    await expect(this.rows('outcome').first()).toBeVisible();
+  }
+
+  /** Real pointer events: down, an optional hold, a slow move, up. */
+  async gesture(locator, dx, dy, hold) {
+    await locator.hover({ trial: true });
+    const box = await locator.boundingBox();
+    const [x, y] = [box.x + box.width * 0.7, box.y + box.height / 2];
+    const { mouse } = this.page;
+    const cdp = await this.page.context().newCDPSession(this.page);
+    const touch = (type, ...touchPoints) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+    if (this.hasTouch) await touch('touchStart', { x, y });
+    else await mouse.move(x, y).then(() => mouse.down());
+    await this.page.waitForTimeout(hold);
+    for (let step = 1; step <= 15; step++) {
+      const to = { x: x + (dx * step) / 15, y: y + (dy * step) / 15 };
+      await (this.hasTouch ? touch('touchMove', to) : mouse.move(to.x, to.y));
+      await this.page.waitForTimeout(hold ? 30 : 5);
+    }
+    // Lifting at speed starts a fling, and Chromium spends the next tap on stopping it.
+    await this.page.waitForTimeout(150);
+    await (this.hasTouch ? touch('touchEnd') : mouse.up());
+  }
+
+  swipe = (locator) => this.gesture(locator, -180, 0, 0);
+
+  async drag(from, to) {
+    const rows = this.rows('list');
+    await expect(rows.nth(Math.max(from, to))).toBeVisible();
+    const [a, b] = [await rows.nth(from).boundingBox(), await rows.nth(to).boundingBox()];
+    await this.gesture(rows.nth(from), 0, b.y - a.y, 900);
+  }
+
+  /** The list reads 1, 2, 3… with these codes. */
+  expectOrder = (...codes) =>
+    expect(this.rows('list')).toHaveText(
+      codes.map((code, index) => new RegExp(`^${index + 1}\\D.* ${code}(?!\\d)`)),
+    );
+}
+
+const siteWith = (files) => [
+  async ({}, use) => {
+    const site = new Site();
+    await site.ok('import', ...files(site));
+    await use(await site.start());
+    await site.remove();
+  },
+  { scope: 'worker', timeout: 120_000 },
+];
+
+export const test = base.extend({
+  site: siteWith((site) => [site.file('catalogue.csv', CATALOGUE)]),
+  async app({ page, site, locale, hasTouch }, use) {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    await use(new App(page, site, locale, hasTouch));
+    expect(errors).toEqual([]);
+  },
+});
+
+/** On the six real catalogues where they are at hand, else on the invented one. */
+export const realTest = test.extend({
+  site: siteWith((site) =>
+    hasRealData
+      ? ['yks', 'dgs', 'lgs', 'tus', 'dus', 'kpss'].map((exam) => realData('catalogue', `${exam}.csv`))
+      : [site.file('catalogue.csv', CATALOGUE)],
+  ),
+});
+
+export { expect };

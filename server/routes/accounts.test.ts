@@ -1,0 +1,119 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { Client, listBody, Site, stamp } from '../../test/harness';
+
+const site = new Site();
+beforeAll(() => site.start());
+afterAll(() => site.remove());
+
+async function candidate(score = 452.3, installId = randomUUID()) {
+  const client = await site.signIn(installId);
+  const result = await client.saveResult('YKS/2026/SAY', score, 35000);
+  const list = await client.saveList(['YKS-ORNEK006']);
+  return { client, installId, score, result, list, run: await client.run(list.id) };
+}
+
+const ownRoutes = ({ result, list, run }) => [
+  ['PUT', '/results/YKS/2026/SAY', { id: result.id, score: 300, rank: 9, updatedAt: stamp() }],
+  ['DELETE', `/results/${result.id}?updatedAt=${stamp()}`],
+  ['PUT', `/lists/${list.id}`, listBody([])],
+  ['POST', `/lists/${list.id}/runs`],
+  ['GET', `/runs/${run.id}`],
+];
+const allRoutes = (owner) => [
+  ...ownRoutes(owner),
+  ...['/exam-configs', '/results', '/lists', '/programs', '/programs/YKS-ORNEK006'].map((route) => [
+    'GET',
+    route,
+  ]),
+  ['DELETE', '/accounts/me'],
+];
+
+async function expectAll(client, routes, status, code) {
+  for (const route of routes)
+    expect([route, await client.call(...route)]).toMatchObject([route, { status, body: { code } }]);
+}
+
+test('an install id always leads to its one account, and a short one is refused', async () => {
+  const { client, installId } = await candidate();
+  expect((await site.signIn(installId)).accountId).toBe(client.accountId);
+  expect(await new Client(site).call('POST', '/accounts', { installId: 'unknown' })).toMatchObject({
+    status: 422,
+  });
+});
+
+test('no token, a made-up one or an altered one gets 401 on every route', async () => {
+  const [owner, other] = [await candidate(), await candidate()];
+  const [header, payload] = owner.client.token.split('.');
+  for (const token of [undefined, 'nonsense', `${header}.${payload}.${other.client.token.split('.')[2]}`]) {
+    await expectAll(new Client(site, token), allRoutes(owner), 401, 'unauthorized');
+  }
+});
+
+test('another account’s ids get 404 and change nothing', async () => {
+  const [owner, other] = [await candidate(), await candidate()];
+  await expectAll(other.client, ownRoutes(owner), 404, 'not_found');
+  for (const { client, result, list, run } of [owner, other]) {
+    expect([
+      await client.get('/results'),
+      await client.get('/lists'),
+      await client.get(`/runs/${run.id}`),
+    ]).toEqual([[result], [list], run]);
+  }
+});
+
+test('a deleted account’s token gets 404 on every route, and its install id a new, empty account', async () => {
+  const owner = await candidate();
+  expect((await owner.client.call('DELETE', '/accounts/me')).status).toBe(202);
+  const again = await site.signIn(owner.installId);
+  expect(again.accountId).not.toBe(owner.client.accountId);
+  expect([await again.get('/results'), await again.get('/lists')]).toEqual([[], []]);
+  await expectAll(owner.client, allRoutes(owner), 404, 'account_deleted');
+});
+
+test('after a deletion, no file and no log holds the account’s id, device or score', async () => {
+  // Enough accounts that pages split and merge, which is when SQLite leaves copies behind.
+  const crowd = [];
+  for (let at = 0; at < 400; at++)
+    crowd.push(await candidate(Number(`4${10 + (at % 80)}.${10001 + 10 * at}`)));
+  const tracesOf = ({ client, installId, score }) => {
+    const hash = createHash('sha256').update(installId).digest('hex');
+    const binary = Buffer.alloc(8);
+    binary.writeDoubleBE(score);
+    const files = readdirSync(site.dataDir).map((file) => readFileSync(path.join(site.dataDir, file)));
+    return [client.accountId, installId, hash, String(score), binary].filter((trace) =>
+      [...files, Buffer.from(site.log)].some((bytes) => bytes.includes(trace)),
+    );
+  };
+  expect(tracesOf(crowd[0])).toHaveLength(3);
+  for (const owner of crowd.filter((_, at) => at % 8 !== 7).sort((a, b) => a.score - b.score)) {
+    await owner.client.ok('DELETE', '/accounts/me');
+    expect(tracesOf(owner)).toEqual([]);
+  }
+  expect(await crowd[7].client.get('/results')).toEqual([crowd[7].result]);
+}, 180_000);
+
+test('answers carry safe headers and the server’s time', async () => {
+  const { headers } = await (await site.signIn()).call('GET', '/results');
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': expect.stringContaining("script-src 'self'"),
+    'server-time': expect.stringMatching(/Z$/),
+  });
+});
+
+test.each([
+  [{}, [401, 401, 429, 429]],
+  [{ TRUST_PROXY: 'true' }, [401, 401, 429, 401]],
+])('with %j the rate limit counts by the address that can be trusted', async (env, expected) => {
+  await site.stop();
+  await site.start({ RATE_LIMIT: '2', ...env });
+  const statuses = [];
+  for (const forwarded of ['127.0.0.2', '127.0.0.2', '127.0.0.9, 127.0.0.2', '127.0.0.3']) {
+    statuses.push((await fetch(`${site.url}/results`, { headers: { 'x-forwarded-for': forwarded } })).status);
+  }
+  expect(statuses).toEqual(expected);
+  expect((await fetch(`${site.url}/health`)).status).toBe(200);
+});

@@ -1,0 +1,97 @@
+import { CATALOGUE, HEADER, rowsOf } from '../../test/catalogue';
+import { Site } from '../../test/harness';
+
+const site = new Site();
+let me;
+
+beforeAll(async () => {
+  const dgs = [HEADER, ...rowsOf('CENG', [], { exam: 'DGS', name: 'Aynı Kod' })].join('\n');
+  await site.ok('import', site.file('yks.csv', CATALOGUE), site.file('dgs.csv', dgs));
+  me = await (await site.start()).signIn();
+});
+afterAll(() => site.remove());
+
+const find = (query) => me.get(`/programs?${new URLSearchParams(query)}`);
+
+test('a row carries last year’s cut-off and this year’s quota', async () => {
+  expect(
+    await find({ q: 'computer engineering', exam: 'YKS', city: 'istanbul', hasQuota: 'true', page: '' }),
+  ).toEqual({
+    items: [
+      expect.objectContaining({
+        id: 'YKS-CENG',
+        minScore: 450.12345,
+        baseRank: 40000,
+        quota: 60,
+        quotaYear: 2026,
+      }),
+    ],
+    nextPage: null,
+  });
+});
+
+test('pages start at 1 and end with a null nextPage', async () => {
+  const pages = await Promise.all([1, 2, 3, 4].map((page) => find({ q: 'kimya', page })));
+  expect(pages.map(({ items, nextPage }) => [items.length, nextPage])).toEqual([
+    [20, 2],
+    [20, 3],
+    [5, null],
+    [0, null],
+  ]);
+});
+
+test.each(['page=0', 'page=x', 'hasQuota=perhaps', `q=${'a'.repeat(201)}`])(
+  '%.20s is refused by name',
+  async (query) => {
+    const { status, body } = await me.call('GET', `/programs?${query}`);
+    expect([status, body.message.split(':')[0]]).toEqual([400, query.split('=')[0]]);
+  },
+);
+
+test('the same code in two exams is two programs, and MSÜ finds the sample', async () => {
+  expect((await find({ q: 'ceng' })).items.map((item) => item.id)).toEqual(['YKS-CENG', 'DGS-CENG']);
+  expect((await find({ exam: 'MSÜ' })).items).toEqual(
+    Array(20).fill(expect.objectContaining({ exam: 'MSU', sample: true })),
+  );
+});
+
+test('a detail has four years, newest first, with nothing where the file had nothing', async () => {
+  const { stats, ...program } = await me.get('/programs/YKS-HALF');
+  expect(program).toMatchObject({ quota: 42, underFilled: true, baseRank: null });
+  expect(
+    stats.map(({ year, quota, placed, maxScore, baseRank }) => [year, quota, placed, maxScore, baseRank]),
+  ).toEqual([
+    [2025, 62, 15, null, null],
+    [2024, 108, 116, 458.06952, 46255],
+    [2023, null, null, null, null],
+    [2022, null, null, null, null],
+  ]);
+});
+
+test('a retired program is not found by search, but still has a detail', async () => {
+  expect((await find({ q: 'kapanan' })).items).toEqual([]);
+  expect((await me.get('/programs/YKS-OLD')).active).toBe(false);
+  expect((await me.call('GET', '/programs/YKS-NONE')).status).toBe(404);
+});
+
+test('popularity hides small groups, and is counted at start and after a deletion', async () => {
+  const users = [];
+  for (let at = 0; at < 10; at++) {
+    users.push(await site.signIn());
+    await users[at].saveResult('YKS/2026/SAY', 400, 1000);
+    await users[at].saveList(at < 5 ? ['YKS-CENG', 'YKS-TWO'] : ['YKS-F1', 'YKS-F2', 'YKS-F3', 'YKS-CENG']);
+  }
+  const counts = async (id) => Object.values((await me.get(`/programs/${id}`)).popularity).slice(0, 2);
+  expect(await counts('YKS-CENG')).toEqual([null, null]);
+  await site.stop();
+  await site.start();
+  expect([await counts('YKS-CENG'), await counts('YKS-TWO')]).toEqual([
+    [10, 5],
+    [5, null],
+  ]);
+  await users[0].ok('DELETE', '/accounts/me');
+  expect([await counts('YKS-CENG'), await counts('YKS-TWO')]).toEqual([
+    [9, null],
+    [null, null],
+  ]);
+});
