@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { en } from '../src/component/common/strings/en';
 import { tr } from '../src/component/common/strings/tr';
 import { CATALOGUE } from '../test/catalogue';
-import { hasRealData, realData, Site } from '../test/harness';
+import { hasRealData, Site } from '../test/harness';
 
 /** The app as a person uses it, in either language, by mouse or by touch. */
 class App {
@@ -119,10 +119,12 @@ class App {
     );
 }
 
-const siteWith = (files) => [
+const importInvented = (site) => site.ok('import', site.file('catalogue.csv', CATALOGUE));
+
+const siteWith = (load) => [
   async ({}, use) => {
     const site = new Site();
-    await site.ok('import', ...files(site));
+    await load(site);
     await use(await site.start());
     await site.remove();
   },
@@ -130,7 +132,7 @@ const siteWith = (files) => [
 ];
 
 export const test = base.extend({
-  site: siteWith((site) => [site.file('catalogue.csv', CATALOGUE)]),
+  site: siteWith(importInvented),
   async app({ page, site, locale, hasTouch }, use) {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
@@ -141,11 +143,7 @@ export const test = base.extend({
 
 /** On the six real catalogues where they are at hand, else on the invented one. */
 export const realTest = test.extend({
-  site: siteWith((site) =>
-    hasRealData
-      ? ['yks', 'dgs', 'lgs', 'tus', 'dus', 'kpss'].map((exam) => realData('catalogue', `${exam}.csv`))
-      : [site.file('catalogue.csv', CATALOGUE)],
-  ),
+  site: siteWith((site) => (hasRealData ? site.importRealData() : importInvented(site))),
 });
 
 export { expect };

@@ -19,9 +19,13 @@ const ERASED = {
   createdAt: isoTime(0),
 };
 
-export function signIn(db: Database, installId: string): Promise<Account> {
+export function deviceOf(installId: string) {
   const deviceHash = createHash('sha256').update(installId).digest('hex');
-  const device = { deviceHash, deviceHint: deviceHash.slice(0, HINT_LENGTH) };
+  return { deviceHash, deviceHint: deviceHash.slice(0, HINT_LENGTH) };
+}
+
+export function signIn(db: Database, installId: string): Promise<Account> {
+  const device = deviceOf(installId);
   return write(db, async (trx) => {
     const known = await trx
       .selectFrom('account')

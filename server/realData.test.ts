@@ -5,10 +5,7 @@ import { hasRealData, realData, Site } from '../test/harness';
   let me;
 
   beforeAll(async () => {
-    await site.ok(
-      'import',
-      ...['yks', 'dgs', 'lgs', 'tus', 'dus', 'kpss'].map((exam) => realData('catalogue', `${exam}.csv`)),
-    );
+    await site.importRealData();
     me = await (await site.start()).signIn();
   });
   afterAll(() => site.remove());

@@ -70,6 +70,13 @@ export class Site {
     return out;
   }
 
+  importRealData(): Promise<string> {
+    return this.ok(
+      'import',
+      ...['yks', 'dgs', 'lgs', 'tus', 'dus', 'kpss'].map((exam) => realData('catalogue', `${exam}.csv`)),
+    );
+  }
+
   file(name: string, content: string | Uint8Array): string {
     const file = path.join(this.folder, name);
     writeFileSync(file, content);
