@@ -31,7 +31,7 @@ export async function importFiles(db: Database, files: string[], say: (line: str
       const source = { name: sheet.name, osym: layout.osym };
       if (layout.ignored.length > 0)
         say(`${sheet.name}: ignoring unknown columns: ${layout.ignored.join(', ')}`);
-      readRows(sheet, layout, configs, (row, rowNumber) => {
+      await readRows(sheet, layout, configs, (row, rowNumber) => {
         draftOf(row.exam).add(row, source, rowNumber);
         if (++total % PROGRESS_EVERY === 0) say(`${file}: ${figure(total)} rows so far`);
       });

@@ -45,6 +45,7 @@ const textOf = (cell: Cell): string =>
 /** A workbook's numbers are taken as they are. Only text is read for thousands and decimal marks. */
 function numberOf(cell: Cell, parse: (text: string) => number): number | null {
   if (typeof cell === 'number') return cell;
+  if (cell === '') return null;
   const value = parse(textOf(cell));
   return Number.isNaN(value) && tidy(textOf(cell)) === null ? null : value;
 }
@@ -120,12 +121,12 @@ function cellReaders(): Readers {
 }
 
 /** Checks each row of a sheet and passes it on. The first fault ends the import. */
-export function readRows(
+export async function readRows(
   sheet: Sheet,
   { positions, fromTitle }: Layout,
   configs: ExamConfigs,
   visit: (row: CatalogueRow, rowNumber: number) => void,
-): void {
+): Promise<void> {
   const readers = cellReaders();
   // The exam comes first, since its settings judge the other cells.
   const columns = (Object.keys(readers) as Column[])
@@ -134,7 +135,7 @@ export function readRows(
   const width = sheet.header.length;
   const codeAt = positions.code as number;
 
-  sheet.forEachRow((cells, rowNumber) => {
+  await sheet.forEachRow((cells, rowNumber) => {
     if (isBlank(cells[codeAt]) && cells.every(isBlank)) return;
     const where = () => `${sheet.name}, row ${rowNumber}`;
     const row: Partial<Record<Column, unknown>> = {};

@@ -1,5 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
-import { CsvError, parse } from 'csv-parse/sync';
+import { Readable } from 'node:stream';
+import { CsvError, Parser } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
@@ -15,12 +17,13 @@ export interface Sheet {
   title: string;
   header: string[];
   headerRow: number;
-  forEachRow(visit: (cells: Cell[], row: number) => void): void;
+  forEachRow(visit: (cells: Cell[], row: number) => void): Promise<void> | void;
 }
 
 const MAX_BYTES = 200 * 1024 * 1024;
 const MAX_ROWS = 1_000_000;
 const HEADER_WITHIN = 50;
+const CHUNK = 2 ** 16;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 function checkSize(file: string, bytes: number): void {
@@ -31,6 +34,10 @@ function checkSize(file: string, bytes: number): void {
 function checkRows(file: string, rows: number): void {
   if (rows > MAX_ROWS)
     throw new InputError(`${file}: more than 1,000,000 rows. Split it into several files.`);
+}
+
+function* chunksOf(bytes: Buffer) {
+  for (let at = 0; at < bytes.length; at += CHUNK) yield bytes.subarray(at, at + CHUNK);
 }
 
 function csvSheets(file: string, bytes: Buffer): Sheet[] {
@@ -45,23 +52,24 @@ function csvSheets(file: string, bytes: Buffer): Sheet[] {
   const delimiter = splits(lines[above]) as string;
 
   let filled = 0;
-  for (const line = /[\p{L}\d].*/gu; line.test(text);) checkRows(file, filled++ - above);
+  for (const line = /\w.*/g; line.test(text);) checkRows(file, filled++ - above);
 
   const options = { delimiter, relax_quotes: true, ltrim: delimiter !== '\t', rtrim: delimiter !== '\t' };
-  const forEachRow: Sheet['forEachRow'] = (visit) => {
-    let last = above + 1;
+  // Streamed, so that a million rows are never in memory at once.
+  const forEachRow: Sheet['forEachRow'] = async (visit) => {
+    let row = above + 1;
+    const parser = new Parser({
+      ...options,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      from_line: above + 2,
+      relax_column_count: true,
+    });
     try {
-      parse(text, {
-        ...options,
-        record_delimiter: ['\r\n', '\n', '\r'],
-        from_line: above + 2,
-        relax_column_count: true,
-        skip_empty_lines: true,
-        on_record: (cells, { lines: row }) => void visit(cells, (last = row)),
-      });
+      for await (const cells of Readable.from(chunksOf(Buffer.from(text))).pipe(parser))
+        visit(cells as Cell[], ++row);
     } catch (error) {
       if (!(error instanceof CsvError)) throw error;
-      throw new InputError(`${file}, after row ${last}: the file is cut short or damaged (${error.message})`);
+      throw new InputError(`${file}: the file is cut short or damaged (${error.message})`);
     }
   };
   const title = lines.slice(0, above).join(' ');

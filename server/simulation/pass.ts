@@ -35,13 +35,13 @@ export interface Pass extends Market, Seating {
   /** Indexed like `merits`; lower is better. Place `i` in `order` has 2i + 1, which leaves the even ones for a caller. */
   priorities: Int32Array;
   seatStarts: Int32Array;
-  /** From `waitingStarts[program]`: the users that it turned away, best first. */
+  /** For each program, an equally long run of the best priorities that it turned away, padded with OPEN. */
   waiting: Int32Array;
-  waitingStarts: Int32Array;
 }
 
 export const OPEN = 2 ** 31 - 1;
 
+const WAITING_KEPT = 16;
 const DIGIT = 2 ** 13;
 const SCORE_SPAN = 2 ** 27;
 
@@ -58,26 +58,41 @@ function accumulate(counts: Int32Array): Int32Array {
 /** A radix sort: several times quicker than a comparator here, and stable, so ties go to the older account. */
 function orderByMerit(merits: Float64Array): Int32Array {
   let length = 0;
-  let order = new Int32Array(merits.length);
-  for (let at = 0; at < merits.length; at++) if (merits[at] > 0) order[length++] = at;
-  order = order.slice(0, length);
-  let next = new Int32Array(length);
-  const digits = new Uint16Array(length);
+  for (let at = 0; at < merits.length; at++) if (merits[at] > 0) length++;
+  // The keys move with the indexes, so that every read is sequential.
+  let [order, nextOrder] = [new Int32Array(length), new Int32Array(length)];
+  let [keys, nextKeys] = [new Float64Array(length), new Float64Array(length)];
+  for (let at = 0, place = 0; place < length; at++) {
+    if (merits[at] === 0) continue;
+    order[place] = at;
+    keys[place++] = merits[at];
+  }
   for (let scale = 1; scale > DIGIT ** -4; scale /= DIGIT) {
     const offsets = new Int32Array(DIGIT + 1);
-    for (let at = 0; at < length; at++) {
-      digits[at] = (merits[order[at]] * scale) & (DIGIT - 1);
-      offsets[digits[at] + 1]++;
-    }
+    for (let at = 0; at < length; at++) offsets[((keys[at] * scale) & (DIGIT - 1)) + 1]++;
     accumulate(offsets);
-    for (let at = 0; at < length; at++) next[offsets[digits[at]]++] = order[at];
-    [order, next] = [next, order];
+    for (let at = 0; at < length; at++) {
+      const place = offsets[(keys[at] * scale) & (DIGIT - 1)]++;
+      nextOrder[place] = order[at];
+      nextKeys[place] = keys[at];
+    }
+    [order, nextOrder, keys, nextKeys] = [nextOrder, order, nextKeys, keys];
   }
   return order;
 }
 
+export const userWith = ({ order, typeCount, userCount }: Pass, priority: number): number =>
+  priority % 2 === 1 ? (order[priority >> 1] / typeCount) | 0 : userCount;
+
 export const priorityAt = (pass: Pass, user: number, program: number): number =>
   pass.priorities[user * pass.typeCount + pass.types[program]];
+
+/** Puts a value in its place in a sorted run, overwriting the run's last entry. */
+function insert(sorted: Int32Array, first: number, last: number, value: number): void {
+  let at = last;
+  for (; at > first && sorted[at - 1] > value; at--) sorted[at] = sorted[at - 1];
+  sorted[at] = value;
+}
 
 /** Gives a seat, in the place of the last holder if the program is full. */
 export function seat(
@@ -87,15 +102,13 @@ export function seat(
 ): void {
   const first = seatStarts[program];
   if (taken[program] < seats[program]) taken[program]++;
-  let at = first + taken[program] - 1;
-  for (; at > first && holders[at - 1] > priority; at--) holders[at] = holders[at - 1];
-  holders[at] = priority;
+  insert(holders, first, first + taken[program] - 1, priority);
   if (taken[program] === seats[program]) cutOffs[program] = holders[first + seats[program] - 1];
 }
 
 /** Deferred acceptance for one more user: they apply down their list, and so does whoever they push out. */
 export function apply(pass: Pass, applicant: number): void {
-  const { starts, choices, positions, cutOffs, order, typeCount, priorities, types } = pass;
+  const { starts, choices, positions, cutOffs, typeCount, priorities, types } = pass;
   for (let user = applicant; ; positions[user]++) {
     const end = starts[user + 1];
     const row = user * typeCount;
@@ -107,29 +120,41 @@ export function apply(pass: Pass, applicant: number): void {
     const pushedOut = cutOffs[program];
     seat(pass, program, priorities[row + types[program]]);
     if (pushedOut === OPEN) return;
-    user = pushedOut % 2 === 1 ? (order[pushedOut >> 1] / typeCount) | 0 : pass.userCount;
+    user = userWith(pass, pushedOut);
   }
 }
 
 function listWaiting(pass: Pass): void {
-  const { order, starts, choices, positions, types, typeCount, userCount, waitingStarts } = pass;
+  const { starts, choices, positions, priorities, types, typeCount, userCount, waiting } = pass;
+  // A compact copy of each list's last entry, which nearly every test stops at.
+  const worst = new Int32Array(types.length).fill(OPEN);
   for (let user = 0; user < userCount; user++) {
-    for (let at = starts[user], end = at + positions[user]; at < end; at++) waitingStarts[choices[at] + 1]++;
+    for (let at = starts[user], end = at + positions[user]; at < end; at++) {
+      const program = choices[at];
+      const priority = priorities[user * typeCount + types[program]];
+      if (priority > worst[program]) continue;
+      const last = (program + 1) * WAITING_KEPT - 1;
+      insert(waiting, program * WAITING_KEPT, last, priority);
+      worst[program] = waiting[last];
+    }
   }
-  const next = accumulate(waitingStarts).slice();
-  const waiting = (pass.waiting = new Int32Array(next[next.length - 1]));
+}
+
+/** Any order gives the same placement. Best first means that few are pushed out again. */
+function applyAll(pass: Pass): void {
+  const { order, typeCount, userCount } = pass;
+  const applied = new Uint8Array(userCount);
   for (let place = 0; place < order.length; place++) {
     const user = (order[place] / typeCount) | 0;
-    const type = order[place] - user * typeCount;
-    for (let at = starts[user], end = at + positions[user]; at < end; at++) {
-      if (types[choices[at]] === type) waiting[next[choices[at]]++] = user;
-    }
+    if (applied[user]) continue;
+    applied[user] = 1;
+    apply(pass, user);
   }
 }
 
 /** Places everyone by applicant-proposing deferred acceptance. */
 export function runPass(market: Market): Pass {
-  const { seats, merits, userCount, typeCount } = market;
+  const { seats, merits, userCount } = market;
   const order = orderByMerit(merits);
   const priorities = new Int32Array(merits.length);
   for (let place = 0; place < order.length; place++) priorities[order[place]] = 2 * place + 1;
@@ -145,17 +170,9 @@ export function runPass(market: Market): Pass {
     holders: new Int32Array(seatStarts[seats.length]),
     taken: new Int32Array(seats.length),
     cutOffs: seats.map((count) => (count > 0 ? OPEN : -1)),
-    waiting: new Int32Array(0),
-    waitingStarts: new Int32Array(seats.length + 1),
+    waiting: new Int32Array(seats.length * WAITING_KEPT).fill(OPEN),
   };
-  // Any order gives the same placement. Best first means that few are pushed out again.
-  const applied = new Uint8Array(userCount);
-  for (let place = 0; place < order.length; place++) {
-    const user = (order[place] / typeCount) | 0;
-    if (applied[user]) continue;
-    applied[user] = 1;
-    apply(pass, user);
-  }
+  applyAll(pass);
   listWaiting(pass);
   return pass;
 }

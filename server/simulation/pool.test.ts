@@ -90,9 +90,11 @@ test('with one score type it equals giving each user, in rank order, their first
 
 test('a caller who is new, unchanged or edited gets what a whole new pass would give', () =>
   fc.assert(
-    fc.asyncProperty(markets(3), async ({ users, programs, edited }) => {
+    fc.asyncProperty(markets(3), fc.boolean(), async ({ users, programs, edited }, shortWaitingLists) => {
       const offered = offers(programs);
       const pool = await buildPool([users.map((each, at) => entrant(each, 2 * at + 1))], offered);
+      const kept = pool.waiting.length / programs.length;
+      if (shortWaitingLists) pool.waiting = pool.waiting.filter((_, at) => at % kept === 0);
       for (let account = 0; account <= 2 * users.length; account++) {
         const [at, stored] = [account >> 1, account % 2];
         for (const caller of stored ? [edited, users[at]] : [edited]) {

@@ -1,4 +1,4 @@
-import { OPEN, type Pass, priorityAt, seat } from './pass';
+import { OPEN, type Pass, priorityAt, seat, userWith } from './pass';
 
 const NONE = -1;
 
@@ -10,10 +10,9 @@ const NONE = -1;
  * ring shows as programs whose best waiting users hold each other's seats, and is undone by letting them trade.
  */
 export function withdraw(pass: Pass, leaver: number): void {
-  const { starts, choices, positions, holders, taken, cutOffs, seatStarts, waiting, waitingStarts } = pass;
+  const { starts, choices, positions, holders, taken, cutOffs, seatStarts, waiting } = pass;
   /** Programs whose best waiting user may have changed or moved: any new ring runs through one of them. */
   const touched = new Set<number>();
-  const waitingFrom = new Map<number, number>();
 
   function programOf(user: number): number {
     const at = starts[user] + positions[user];
@@ -29,10 +28,17 @@ export function withdraw(pass: Pass, leaver: number): void {
   }
 
   function bestWaiting(program: number): number {
-    const end = waitingStarts[program + 1];
-    let at = waitingFrom.get(program) ?? waitingStarts[program];
-    while (at < end && wantedAt(waiting[at], program) === NONE) waitingFrom.set(program, ++at);
-    return at < end ? waiting[at] : NONE;
+    const kept = waiting.length / taken.length;
+    for (const priority of waiting.subarray(program * kept, (program + 1) * kept)) {
+      if (priority === OPEN) return NONE;
+      if (wantedAt(userWith(pass, priority), program) !== NONE) return userWith(pass, priority);
+    }
+    // All who were kept have moved up, which is rare enough to look through everyone.
+    let best = OPEN;
+    for (let user = 0; user < pass.userCount; user++) {
+      if (wantedAt(user, program) !== NONE) best = Math.min(best, priorityAt(pass, user, program));
+    }
+    return best === OPEN ? NONE : userWith(pass, best);
   }
 
   function leaveSeat(user: number): number {
