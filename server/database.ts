@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { type Generated, Kysely, Migrator, sql, SqliteDialect } from 'kysely';
 import type { Exam, SimulationRun } from '../src/api/contract/schemas';
+import { memoize } from '../src/api/contract/text';
 import { ApiError } from './errors';
 import { migrations } from './migrations';
 
@@ -46,8 +47,13 @@ export type Database = Kysely<Tables>;
 const LOCK_WAIT_MS = 12_000;
 
 const fileIn = (dataDir: string) => path.join(dataDir, 'simulator.sqlite');
-const wrap = (database: Sqlite.Database): Database =>
-  new Kysely({ dialect: new SqliteDialect({ database }) });
+
+/** Kysely prepares every statement anew, which costs as much as running most of ours. Long ones seldom recur. */
+function wrap(sqlite: Sqlite.Database): Database {
+  const prepared = memoize((text) => sqlite.prepare(text));
+  const prepare = (text: string) => (text.length < 500 ? prepared(text) : sqlite.prepare(text));
+  return new Kysely({ dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }) });
+}
 
 export const openReadOnly = (dataDir: string) => wrap(new Sqlite(fileIn(dataDir), { readonly: true }));
 
@@ -58,7 +64,13 @@ export async function openDatabase(
 ): Promise<Database> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const sqlite = new Sqlite(fileIn(dataDir), { timeout: LOCK_WAIT_MS });
-  for (const setting of ['journal_mode=WAL', 'synchronous=FULL', 'secure_delete=ON', 'foreign_keys=ON']) {
+  for (const setting of [
+    'journal_mode=WAL',
+    'synchronous=FULL',
+    'secure_delete=ON',
+    'foreign_keys=ON',
+    'cache_size=-64000',
+  ]) {
     sqlite.pragma(setting);
   }
   const db = wrap(sqlite);

@@ -69,8 +69,11 @@ export async function catalogue() {
     for (const program of programs) summaries.push(summarize(program, configs[exam].currentYear));
   }
   const { index, ordered } = buildSearchIndex(summaries);
-  // As text, rows cross to the main thread in milliseconds, and a page of them needs no serializing.
-  return { index, rows: ordered.map((program) => JSON.stringify(program)), trackRecords };
+  // As bytes, the rows cross to the main thread uncopied, and a page of them needs no serializing.
+  const texts = ordered.map((program) => `,${JSON.stringify(program)}`);
+  const rowStarts = new Int32Array(texts.length + 1);
+  texts.forEach((text, at) => (rowStarts[at + 1] = rowStarts[at] + Buffer.byteLength(text)));
+  return handOver({ index, rows: new TextEncoder().encode(texts.join('')), rowStarts, trackRecords });
 }
 
 export async function offers({ exam, year }: Sitting) {

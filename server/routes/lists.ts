@@ -136,6 +136,6 @@ export function listRoutes(api: Api, { db, snapshots }: Services): void {
   );
 
   api.get('/runs/:id', { schema: { params: idParams } }, ({ account, params }) =>
-    readRun(db, account, params.id),
+    readRun(db, account, 'run.id', params.id),
   );
 }

@@ -19,10 +19,18 @@ export function programRoutes(api: Api, { db, snapshots }: Services): void {
   api.get('/exam-configs', async () => Object.values(await snapshots.currentConfigs()));
 
   api.get('/programs', { schema: { querystring: searchQuerySchema } }, async ({ query }, reply) => {
-    const { index, rows } = await snapshots.catalogue.any();
+    const { index, rows, rowStarts } = await snapshots.catalogue.any();
     const { documents, nextPage } = search(index, query);
-    const items = documents.map((document) => rows[document]).join(',');
-    return reply.type('application/json; charset=utf-8').send(`{"items":[${items}],"nextPage":${nextPage}}`);
+    // Each stored row begins with a comma, which the first one leaves out.
+    const items = documents.map((row, at) =>
+      rows.subarray(rowStarts[row] + (at === 0 ? 1 : 0), rowStarts[row + 1]),
+    );
+    const page = Buffer.concat([
+      Buffer.from('{"items":['),
+      ...items,
+      Buffer.from(`],"nextPage":${nextPage}}`),
+    ]);
+    return reply.type('application/json; charset=utf-8').send(page);
   });
 
   api.get('/programs/:id', { schema: { params: idParams } }, async ({ params }): Promise<ProgramDetail> => {

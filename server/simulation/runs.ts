@@ -51,8 +51,13 @@ const resultsUsedBy = async (
   list: Pick<Tables['list'], 'exam' | 'year' | 'programs'>,
 ) => resultsUsed(await resultsOf(db, account, list.exam), list, await programsOfList(db, list));
 
-export async function readRun(db: Database, account: Account, id: string): Promise<SimulationRun> {
-  const row = await selectRuns(db, account).where('run.id', '=', id).executeTakeFirst();
+export async function readRun(
+  db: Database,
+  account: Account,
+  by: 'run.id' | 'listId',
+  id: string,
+): Promise<SimulationRun> {
+  const row = await selectRuns(db, account).where(by, '=', id).executeTakeFirst();
   if (!row) throw notFound('run');
   const run = toRun(row, await readConfig(db, row.exam));
   // A run stores no score or rank. Until an edit makes it stale, the account's results are those that it used.
@@ -104,7 +109,7 @@ async function execute(
 
 /** Starts a run in place of the list's last one, unless that one is still active. */
 export async function startRun(db: Database, snapshots: Snapshots, account: Account, listId: string) {
-  const { id, started } = await writeFor(db, account, async (trx) => {
+  const started = await writeFor(db, account, async (trx) => {
     const list = await trx
       .selectFrom('list')
       .selectAll()
@@ -112,7 +117,7 @@ export async function startRun(db: Database, snapshots: Snapshots, account: Acco
       .executeTakeFirst();
     if (!list) throw notFound('list');
     const last = await trx.selectFrom('run').selectAll().where('listId', '=', listId).executeTakeFirst();
-    if (last && isActive(last)) return { id: last.id };
+    if (last && isActive(last)) return undefined;
     const { catalogueChangedAt } = await readConfig(trx, list.exam);
     const run = {
       id: randomUUID(),
@@ -123,11 +128,14 @@ export async function startRun(db: Database, snapshots: Snapshots, account: Acco
     };
     await trx.deleteFrom('run').where('listId', '=', listId).execute();
     await trx.insertInto('run').values(run).execute();
-    return { id: run.id, started: list };
+    return { id: run.id, list };
   });
   if (started)
-    await waitAtMost(ANSWER_WAIT_MS, snapshots.inBackground(execute(db, snapshots, account, id, started)));
-  return readRun(db, account, id);
+    await waitAtMost(
+      ANSWER_WAIT_MS,
+      snapshots.inBackground(execute(db, snapshots, account, started.id, started.list)),
+    );
+  return readRun(db, account, 'listId', listId);
 }
 
 export async function markListChanged(db: Database, listId: string): Promise<void> {

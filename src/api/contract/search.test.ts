@@ -59,7 +59,7 @@ test('the pages hold exactly the programs that a plain scan finds, each once', (
   const text = fc
     .array(fc.stringMatching(/^[xzŞş]{1,3}$/), { minLength: 1, maxLength: 3 })
     .map((parts) => parts.join(' '));
-  const catalogue = fc.array(fc.tuple(text, text), { maxLength: 90, size: 'max' });
+  const catalogue = fc.array(fc.tuple(text, text), { maxLength: 250, size: 'max' });
   fc.assert(
     fc.property(catalogue, fc.stringMatching(/^[xz]{1,2}( [xzs])?$/), (rows, q) => {
       const programs = rows.map(([name, institution], index) =>

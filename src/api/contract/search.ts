@@ -19,7 +19,10 @@ export interface SearchIndex {
   /** `document << 8 | weight`. */
   postings: Int32Array;
   facets: { values: string[]; ofDocument: Uint16Array }[];
-  hasQuota: Uint8Array;
+  hasQuota: Uint16Array;
+  /** Room for a search to work in, one entry a document. */
+  tallies: Int32Array;
+  hits: Int32Array;
 }
 
 type Term = [word: string, weight: number];
@@ -61,7 +64,7 @@ export function buildSearchIndex(programs: Program[]): { index: SearchIndex; ord
   const otherTerms = memoize((text) => termsOf(text, 1));
 
   const postingsOf = new Map<string, number[]>();
-  ordered.forEach((program, document) => {
+  ordered.forEach((program, position) => {
     const fields = [
       nameTerms(program.name),
       institutionTerms(program.institution),
@@ -73,7 +76,7 @@ export function buildSearchIndex(programs: Program[]): { index: SearchIndex; ord
       for (const [word, weight] of terms) {
         let list = postingsOf.get(word);
         if (!list) postingsOf.set(word, (list = []));
-        list.push((document << 8) | weight);
+        list.push((position << 8) | weight);
       }
     }
   });
@@ -93,8 +96,19 @@ export function buildSearchIndex(programs: Program[]): { index: SearchIndex; ord
     });
     return { values, ofDocument: Uint16Array.from(ordered, (program) => idOf(program[facet] ?? '')) };
   });
-  const hasQuota = Uint8Array.from(ordered, (program) => (program.quota ? 1 : 0));
-  return { index: { vocabulary, starts, postings, facets, hasQuota }, ordered };
+  const hasQuota = Uint16Array.from(ordered, (program) => (program.quota ? 1 : 0));
+  return {
+    index: {
+      vocabulary,
+      starts,
+      postings,
+      facets,
+      hasQuota,
+      tallies: new Int32Array(ordered.length),
+      hits: new Int32Array(ordered.length),
+    },
+    ordered,
+  };
 }
 
 /** How many of the first `length` positions satisfy a test that holds up to some point and never after. */
@@ -109,29 +123,67 @@ export function countWhile(length: number, holds: (position: number) => boolean)
   return low;
 }
 
-/** For each document, how many of the tokens it matched in a row, and the sum of each token's best weight. */
-function match({ vocabulary, starts, postings, hasQuota }: SearchIndex, tokens: string[]) {
-  const matched = new Uint8Array(hasQuota.length);
-  const best = new Uint8Array(hasQuota.length);
-  const scores = new Uint16Array(hasQuota.length);
-  tokens.forEach((token, done) => {
-    const first = countWhile(vocabulary.length, (word) => vocabulary[word] < token);
-    const beyond = countWhile(vocabulary.length, (word) => vocabulary[word] < `${token}~`);
-    const wholeWordEnd = vocabulary[first] === token ? starts[first + 1] : 0;
-    for (let at = starts[first], end = starts[beyond]; at < end; at++) {
-      const posting = postings[at];
-      const document = posting >> 8;
-      if (matched[document] < done) continue;
-      const weight = posting & (ALIAS - 1);
-      const score = at < wholeWordEnd ? weight + WHOLE_WORD : posting & ALIAS ? weight >> 3 : weight;
-      const before = matched[document] > done ? best[document] : 0;
-      matched[document] = done + 1;
-      if (score < before) continue;
-      scores[document] += score - before;
-      best[document] = score;
-    }
-  });
-  return { matched, scores };
+/**
+ * A document's tally: how many tokens it has matched in a row, the sum of their scores, and the last one's score.
+ * As one number it costs one read a posting.
+ */
+const MATCHED_SHIFT = 24;
+const SUM_SHIFT = 8;
+const SUM_MASK = 0xffff << SUM_SHIFT;
+
+/** The postings of the words that start with a token. Those of the token as a whole word come first. */
+function rangeOf({ vocabulary, starts }: SearchIndex, token: string) {
+  const first = countWhile(vocabulary.length, (word) => vocabulary[word] < token);
+  const beyond = countWhile(vocabulary.length, (word) => word < first || vocabulary[word].startsWith(token));
+  return {
+    from: starts[first],
+    to: starts[beyond],
+    wholeWordEnd: vocabulary[first] === token ? starts[first + 1] : 0,
+  };
+}
+
+/** Tallies one more token. The documents still in the running go to the start of `hits`; this gives their number. */
+function tallyToken(
+  { postings, tallies, hits }: SearchIndex,
+  range: ReturnType<typeof rangeOf>,
+  done: number,
+): number {
+  let count = 0;
+  for (let at = range.from; at < range.to; at++) {
+    const posting = postings[at];
+    const tally = tallies[posting >> 8];
+    const matched = tally >> MATCHED_SHIFT;
+    if (matched < done) continue;
+    if (matched === done) hits[count++] = posting >> 8;
+    const weight = posting & (ALIAS - 1);
+    const score = at < range.wholeWordEnd ? weight + WHOLE_WORD : posting & ALIAS ? weight >> 3 : weight;
+    const gain = score - (matched > done ? tally & 0xff : 0);
+    if (gain < 0) continue;
+    tallies[posting >> 8] =
+      ((done + 1) << MATCHED_SHIFT) | ((tally & SUM_MASK) + (gain << SUM_SHIFT)) | score;
+  }
+  return count;
+}
+
+type Filter = { ofDocument: Uint16Array; id: number };
+
+/** The best `needed` of the hits that pass the filters, by score and then by position. */
+function bestOf({ tallies, hits }: SearchIndex, count: number, filters: Filter[], needed: number): number[] {
+  const best = new Float64Array(Math.min(count, 4 * needed));
+  let length = 0;
+  let worst = Infinity;
+  scan: for (let hit = 0; hit < count; hit++) {
+    const position = hits[hit];
+    const key = (SUM_MASK - (tallies[position] & SUM_MASK)) * tallies.length + position;
+    if (key > worst) continue;
+    for (let at = 0; at < filters.length; at++)
+      if (filters[at].ofDocument[position] !== filters[at].id) continue scan;
+    best[length++] = key;
+    if (length < 4 * needed) continue;
+    length = needed;
+    worst = best.sort()[needed - 1];
+  }
+  return Array.from(best.subarray(0, length).sort(), (key) => key % tallies.length);
 }
 
 /** One page of documents that hold the start of every word of the query, best match first. */
@@ -149,18 +201,17 @@ export function search(
     const { values, ofDocument } = index.facets[position];
     return wanted ? { ofDocument, id: fold(wanted) ? values.indexOf(fold(wanted)) : -1 } : [];
   });
-  const { matched, scores } = match(index, tokens);
+  if (query.hasQuota) filters.push({ ofDocument: index.hasQuota, id: 1 });
+  index.tallies.fill(0);
+  let count = index.hits.length;
+  if (tokens.length === 0)
+    for (let position = 0; position < count; position++) index.hits[position] = position;
+  // Rarest first, so that the long runs of common words are mostly skipped.
+  const ranges = tokens.map((token) => rangeOf(index, token)).sort((a, b) => a.to - a.from - (b.to - b.from));
+  ranges.forEach((range, done) => (count = tallyToken(index, range, done)));
   const page = query.page ?? 1;
   const needed = page * PAGE_SIZE + 1;
-  const byScore: number[][] = [];
-  documents: for (let document = 0; document < matched.length; document++) {
-    if (matched[document] !== tokens.length || (query.hasQuota && !index.hasQuota[document])) continue;
-    for (const { ofDocument, id } of filters) if (ofDocument[document] !== id) continue documents;
-    const equals = (byScore[scores[document]] ??= []);
-    if (equals.length < needed) equals.push(document);
-    else if (tokens.length === 0) break;
-  }
-  const found = byScore.reverse().flat();
+  const found = bestOf(index, count, filters, needed);
   return {
     documents: found.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),
     nextPage: found.length >= needed ? page + 1 : null,

@@ -17,7 +17,7 @@ export function matchChoice<T extends string>(choices: readonly T[], typed: stri
   return choices.find((choice) => choice === typed) ?? choices.find((choice) => fold(choice) === fold(typed));
 }
 
-/** Remembers answers, for work on the few texts that thousands of programs share. */
+/** Remembers answers, for work on a few texts that recur thousands of times. */
 export function memoize<T>(compute: (text: string) => T): (text: string) => T {
   const answers = new Map<string, T>();
   return (text) => {
