@@ -17,6 +17,10 @@
         display: flex;
         overflow: hidden;
       }
+      /* Tabs that are not shown stay in the page, and must not take keyboard focus. */
+      div[aria-hidden='true']:not([dir]) {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

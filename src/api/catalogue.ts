@@ -37,6 +37,7 @@ export const catalogue = createApi({
   baseQuery,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
+  keepUnusedDataFor: 0,
   endpoints: (build) => ({
     search: build.infiniteQuery<ProgramPage, SearchQuery, number>({
       infiniteQueryOptions: {

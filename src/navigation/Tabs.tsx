@@ -1,4 +1,10 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +28,21 @@ const ICONS: Record<keyof TabRoutes, string> = {
   More: 'dots-horizontal',
 };
 
+const PRELOADED = ['Search', 'List', 'Simulation'] as const;
+const PRELOAD_PAUSE_MS = 350;
+
+/** Builds the heavy tabs one by one once Results is up, so that neither the start nor a first visit waits for them. */
+function Bar(props: BottomTabBarProps) {
+  const [navigation] = useState(props.navigation);
+  useEffect(() => {
+    const timers = PRELOADED.map((name, index) =>
+      setTimeout(() => navigation.preload(name), (index + 1) * PRELOAD_PAUSE_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+  return <BottomTabBar {...props} />;
+}
+
 export function Tabs() {
   const { colors, fonts } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
@@ -43,7 +64,10 @@ export function Tabs() {
     ),
   });
   return (
-    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+    <Tab.Navigator
+      tabBar={(props) => <Bar {...props} />}
+      screenOptions={({ route }) => optionsOf(route.name)}
+    >
       <Tab.Screen name="Results" component={ResultsScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="List" component={ListScreen} />

@@ -1,0 +1,144 @@
+import { FILLERS } from '../test/catalogue';
+import { expect, realTest, test } from './app';
+
+test('all five filters narrow the search, and scrolling brings the next pages', async ({ app, page }) => {
+  await app.startWith([]);
+  await app.search('kimya');
+  await expect(async () => {
+    await app.rows('program').last().scrollIntoViewIfNeeded();
+    await expect(app.rows('program').last()).toContainText('Kimya 45', { timeout: 300 });
+  }).toPass();
+
+  const filter = (name, value) => app.tap(name).then(() => app.choose(value));
+  await app.search('ZERO');
+  await expect(app.rows('program')).toHaveText([/Program ZERO/]);
+  await page.getByRole('checkbox', { name: 'Has quota' }).click();
+  await expect(app.text('No programs found')).toBeVisible();
+  await app.tap('Clear search');
+  await filter(/^Institution type/, 'Foundation');
+  await expect(app.rows('program')).toHaveText([/\(Burslu\)/, /\(%50 İndirimli\)/, /\(Ücretli\)/]);
+  await filter(/^Institution type/, 'Any');
+  await app.tap(/^City/);
+  await app.field('Find a city').fill('igdir');
+  await app.choose('IĞDIR');
+  await expect(app.rows('program')).toHaveText([/Psikoloji/]);
+  await filter(/^Score type/, 'SAY');
+  await app.tap('Clear filters');
+  await filter(/^Exam/, 'MSÜ');
+  await expect(app.rows('program').first()).toContainText('Subay');
+  await expect(app.text('fictional')).toBeVisible();
+});
+
+test('offline, search uses the cache and the last simulation is labelled stale', async ({ app, context }) => {
+  await app.startWith(['YKS-TWO']);
+  await app.open('Bilgisayar');
+  await expect(app.text('<5')).toBeVisible();
+  await app.back();
+  await app.simulate();
+  await context.setOffline(true);
+  await app.search('computer');
+  await expect(app.text('Showing programs saved on this device')).toBeVisible();
+  await app.press(app.rows('program').filter({ hasText: 'Bilgisayar' }));
+  await expect(app.text('Popularity needs a connection')).toBeVisible();
+  await app.tap('Add to list');
+  await app.tap('Go to My List');
+  await app.expectOrder('TWO', 'CENG');
+  await app.tab('Simulation');
+  await expect(app.text('Stale: you are offline')).toBeVisible();
+  await expect(app.rows('outcome')).toHaveText([/39,250/]);
+
+  await app.search('psikoloji');
+  await context.setOffline(false);
+  await expect(app.rows('program')).toHaveText([/Psikoloji/]);
+});
+
+test('a server that hangs is given up on after 15 seconds', async ({ app, page }) => {
+  await app.startWith([]);
+  await page.route('**/results/**', () => {});
+  const givenUp = page.waitForEvent('requestfailed', { timeout: 60_000 });
+  await app.addResult('YKS', 'EA', '400', '5');
+  expect((await givenUp).method()).toBe('PUT');
+  await expect(app.text('You are offline')).toBeVisible();
+  await expect(app.text('YKS 2026 EA')).toBeVisible();
+});
+
+test('a 5xx shows a toast and costs nothing, and an unfinished run is polled', async ({ app, page }) => {
+  const client = await app.startWith(['YKS-CENG']);
+  await page.route('**/lists/*', (route) => route.fulfill({ status: 500 }));
+  await app.add('TWO');
+  await expect(app.text('The server has a problem')).toBeVisible();
+  await page.unrouteAll();
+  await page.route('**/runs', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), status: 'queued', outcomes: undefined },
+    });
+  });
+  await app.tab('List');
+  await app.tap('Run simulation');
+  await expect(page.getByRole('progressbar', { name: 'Simulating' })).toBeVisible();
+  await expect(app.rows('outcome')).toHaveCount(2);
+  expect((await client.get('/lists'))[0].items).toHaveLength(2);
+});
+
+test('with the keyboard open, the focused field and Save stay in view', async ({ app, page }) => {
+  await app.accept();
+  await app.tap('Add your first exam result');
+  await page.setViewportSize({ width: 360, height: 340 });
+  for (const name of ['Year', 'Placement score', 'Placement rank']) {
+    await app.field(name).click();
+    for (const each of [app.field(name), app.button('Save')])
+      await expect(each).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
+for (const hasTouch of [false, true]) {
+  test.describe(hasTouch ? 'by touch' : 'by mouse', () => {
+    test.use({ hasTouch });
+
+    test('a full list can be scrolled to its end and reordered there', async ({ app }) => {
+      const client = await app.startWith(FILLERS.slice(0, 24));
+      await app.tab('List');
+      await expect(app.rows('list')).toHaveCount(24);
+      if (hasTouch) {
+        await app.gesture(app.rows('list').nth(4), 0, -300, 0);
+        await expect(app.rows('list').first()).not.toBeInViewport();
+      }
+      await app.text('Hold and drag').scrollIntoViewIfNeeded();
+      await app.drag(23, 21);
+      const ending = async () =>
+        (await client.get('/lists'))[0].items.slice(20).map((item) => item.programId);
+      await expect.poll(ending).toEqual(['YKS-F21', 'YKS-F24', 'YKS-F22', 'YKS-F23']);
+    });
+  });
+}
+
+for (const [exam, scoreType, score, meaning] of [
+  ['DGS', 'SAY', '340'],
+  ['LGS', 'LGS', '482'],
+  ['TUS', 'K', '66,5'],
+  ['DUS', 'DUS', '68'],
+  ['MSÜ', 'SAY', '400', 'called to interview'],
+  ['KPSS', 'P3', '88', 'posts do not repeat'],
+]) {
+  realTest(`${exam} goes from a result with no rank to a probability`, async ({ app, page }) => {
+    await app.accept();
+    await app.addResult(exam, scoreType, score);
+    await app.tab('Search');
+    await app.press(
+      app
+        .rows('program')
+        .filter({ hasText: `· ${scoreType} ·` })
+        .first(),
+    );
+    await expect(app.text(/Minimum score by year|A chart needs/)).toBeVisible();
+    await page.screenshot({ path: `test-results/screens/exams/${exam}-program.png` });
+    await app.tap('Add to list');
+    await app.back();
+    await app.simulate();
+    await expect(app.rows('outcome')).toContainText(/Estimated probability \d+%.*Projected min\. score/);
+    if (meaning) await expect(app.text(meaning)).toBeVisible();
+    await page.screenshot({ path: `test-results/screens/exams/${exam}-simulation.png` });
+  });
+}
