@@ -51,4 +51,4 @@ export function Notices() {
   );
 }
 
-const styles = StyleSheet.create({ aboveBars: { bottom: 124 }, action: { minHeight: TARGET } });
+const styles = StyleSheet.create({ aboveBars: { bottom: 148 }, action: { minHeight: TARGET } });

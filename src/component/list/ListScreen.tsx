@@ -13,8 +13,8 @@ import { EmptyList, ListSelector } from '../common/listParts';
 import { BottomBar, Button, Muted, SampleNote } from '../common/parts';
 import { t } from '../common/strings';
 import { layout } from '../common/theme';
-import { useScrollLock } from './useScrollLock';
 import { ListRow, ROW_ACTIONS, type RowAction } from './ListRow';
+import { useScrollLock } from './useScrollLock';
 
 const SETTLE_QUICKLY = { damping: 40, stiffness: 900, mass: 0.2 };
 const keyOf = (program: Program) => program.id;
@@ -55,12 +55,7 @@ function Rows({ list, onOpen }: { list: LocalList; onOpen(programId: string): vo
         onDragBegin={scrollLock.hold}
         onRelease={scrollLock.release}
         onDragEnd={({ from, to }) => dispatch(moveInList(sitting, programs[from].id, to - from))}
-        ListFooterComponent={
-          <View style={[layout.item, layout.stack]}>
-            <Muted>{t.list.hint}</Muted>
-            {programs.some((program) => program.sample) && <SampleNote />}
-          </View>
-        }
+        ListFooterComponent={<Muted style={layout.item}>{t.list.hint}</Muted>}
       />
       {menuOf && (
         <MenuDialog
@@ -98,6 +93,11 @@ export function ListScreen({ navigation }: TabProps<'List'>) {
         empty
       ) : (
         <>
+          {list.programs.some((program) => program.sample) && (
+            <View style={layout.gutters}>
+              <SampleNote />
+            </View>
+          )}
           <Rows key={listKey(list)} list={list} onOpen={open} />
           <BottomBar>
             {staleness && <Muted variant="bodyMedium">{t.simulation.stale[staleness]}</Muted>}

@@ -8,16 +8,23 @@ import { BottomBar, Button, Heading, Muted } from '../common/parts';
 import { t } from '../common/strings';
 import { layout, useAppTheme } from '../common/theme';
 
+const DOUBLE_TAP_MS = 400;
+
 export function PrivacyScreen() {
   const dispatch = useAppDispatch();
   const { colors } = useAppTheme();
   const [step, setStep] = useState<1 | 2>();
+  // Both dialogs confirm in the same spot, so without a gap a double tap would answer the two of them.
+  function askAgain() {
+    setStep(undefined);
+    setTimeout(() => setStep(2), DOUBLE_TAP_MS);
+  }
   const questions = {
     1: {
       title: t.privacy.firstTitle,
       body: t.privacy.first,
       confirm: t.privacy.proceed,
-      onConfirm: () => setStep(2),
+      onConfirm: askAgain,
     },
     2: {
       title: t.privacy.secondTitle,
@@ -41,9 +48,7 @@ export function PrivacyScreen() {
           {t.privacy.delete}
         </Button>
       </BottomBar>
-      {step && (
-        <ConfirmDialog key={step} {...questions[step]} destructive onDismiss={() => setStep(undefined)} />
-      )}
+      {step && <ConfirmDialog {...questions[step]} destructive onDismiss={() => setStep(undefined)} />}
     </View>
   );
 }

@@ -135,7 +135,7 @@ export const tr: typeof en = {
     emptyTitle: 'Henüz simülasyon yok',
     empty: 'Listendeki her program için şansını görmek üzere simülasyonu çalıştır.',
     working: 'Hesaplanıyor',
-    rerun: 'Yeniden çalıştır',
+    rerun: 'Yenile',
     lastRun: (time) => `Son çalıştırma: ${time}`,
     stale: {
       list: 'Liste değişti — yeniden çalıştır',
