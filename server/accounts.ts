@@ -2,7 +2,7 @@
 // So what identifies a person is kept where nothing is ever rebalanced: in rows of one width that are only
 // appended and overwritten, and in no index. Lookups go by seq, or by a hint too short to single out a device.
 import { createHash, randomUUID } from 'node:crypto';
-import { type Database, emptyLog, isoTime, write } from './database';
+import { type Database, isoTime, write } from './database';
 import { accountDeleted } from './errors';
 
 export interface Account {
@@ -50,11 +50,9 @@ export const writeFor = <T>(db: Database, account: Account, work: (trx: Database
     return work(trx);
   });
 
-export async function deleteAccount(db: Database, { seq }: Account): Promise<void> {
-  await write(db, async (trx) => {
+export const deleteAccount = (db: Database, { seq }: Account) =>
+  write(db, async (trx) => {
     await trx.deleteFrom('list').where('account', '=', seq).execute();
     await trx.deleteFrom('result').where('account', '=', seq).execute();
     await trx.updateTable('account').set(ERASED).where('seq', '=', seq).execute();
   });
-  await emptyLog(db);
-}

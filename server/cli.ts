@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { constants, getPriority, setPriority } from 'node:os';
 import { parseArgs } from 'node:util';
 import { type Exam, EXAMS } from '../src/api/contract/schemas';
 import { matchChoice } from '../src/api/contract/text';
@@ -51,6 +52,8 @@ const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   async import(args) {
     const { positionals } = parseArgs({ args, allowPositionals: true });
     if (positionals.length === 0) throw new InputError('Name at least one CSV or xlsx file to import.');
+    // A server on the same machine goes first.
+    setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
     const { importFiles } = await import('./import/importFiles.js');
     await withDatabase((db) => importFiles(db, positionals, console.log));
   },

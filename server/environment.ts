@@ -11,7 +11,7 @@ const schema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
-  RATE_LIMIT: z.coerce.number().int().min(0).default(6000),
+  RATE_LIMIT: z.coerce.number().int().min(0).default(12_000),
   TRUST_PROXY: z.string().default('false').transform(proxies),
 });
 export type Environment = z.infer<typeof schema>;

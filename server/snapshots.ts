@@ -19,6 +19,7 @@ const EXACT_POOL_SIZE = 10_000;
 const LARGE_POOL_MAX_AGE_MS = 60_000;
 /** Early enough that a national pool is rebuilt before any run has to wait for it. */
 const LARGE_POOL_REFRESH_MS = 30_000;
+const SMALL_POOLS_KEPT = 14;
 const POPULARITY_INTERVAL_MS = 3_600_000;
 const WATCH_INTERVAL_MS = 200;
 
@@ -98,6 +99,9 @@ export class Snapshots {
         const offered = await offers.get();
         return { offers: offered, pool: await this.run('pool', offered) };
       });
+      // Past years can be run too, and each would otherwise stay in memory for good.
+      const small = [...this.sittings].filter(([, each]) => !isLarge(each));
+      if (small.length >= SMALL_POOLS_KEPT) this.sittings.delete(small[0][0]);
       this.sittings.set(`${exam}-${year}`, (sitting = { exam, year, offers, pool }));
     }
     return sitting.pool.get(isLarge(sitting) ? LARGE_POOL_MAX_AGE_MS : 0);

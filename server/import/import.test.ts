@@ -5,58 +5,21 @@ import { strToU8, zipSync } from 'fflate';
 import { HEADER } from '../../test/catalogue';
 import { Site } from '../../test/harness';
 
+const PSYCHOLOGY = 'YKS|106|EA|Psikoloji (İngilizce)|İnsan, Toplum|IĞDIR ÜNİVERSİTESİ|state|IĞDIR'.split('|');
+const COOKERY = [
+  'YKS',
+  '207',
+  'SÖZ',
+  'Aşçılık (%50 İndirimli)',
+  null,
+  'ÇAĞ ÜNİVERSİTESİ',
+  'foundation',
+  null,
+];
 const ROWS = [
-  [
-    'YKS',
-    '106',
-    'EA',
-    'Psikoloji (İngilizce)',
-    'İnsan, Toplum',
-    'IĞDIR ÜNİVERSİTESİ',
-    'state',
-    'IĞDIR',
-    2025,
-    40,
-    40,
-    380.15232,
-    410.1,
-    57653,
-    null,
-  ],
-  [
-    'YKS',
-    '106',
-    'EA',
-    'Psikoloji (İngilizce)',
-    'İnsan, Toplum',
-    'IĞDIR ÜNİVERSİTESİ',
-    'state',
-    'IĞDIR',
-    2026,
-    40,
-    null,
-    null,
-    null,
-    null,
-    125000,
-  ],
-  [
-    'YKS',
-    '207',
-    'SÖZ',
-    'Aşçılık (%50 İndirimli)',
-    null,
-    'ÇAĞ ÜNİVERSİTESİ',
-    'foundation',
-    null,
-    2025,
-    9,
-    8,
-    245.981,
-    254,
-    null,
-    null,
-  ],
+  [...PSYCHOLOGY, 2025, 40, 40, 380.15232, 410.1, 57653, null],
+  [...PSYCHOLOGY, 2026, 40, null, null, null, null, 125000],
+  [...COOKERY, 2025, 9, 8, 245.981, 254, null, null],
 ];
 const TABLE = [HEADER.split(','), ...ROWS];
 const csv = (rows, delimiter = ',', end = '\n') =>

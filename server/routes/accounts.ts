@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import jwt from '@fastify/jwt';
 import { accountRequestSchema, type Session } from '../../src/api/contract/schemas';
 import { type Account, deleteAccount, requireAccount, signIn } from '../accounts';
-import { type Database, write } from '../database';
+import { type Database, emptyLog, write } from '../database';
 import { ApiError } from '../errors';
 import { waitAtMost } from '../snapshot';
 import type { Api, Services } from './api';
@@ -41,10 +41,16 @@ export function accountRoutes(api: Api, { db, snapshots }: Services): void {
     await requireAccount(db, request.account);
   });
 
+  // A crash may have come between a deletion and the emptying of the log.
+  api.addHook('onReady', async () => void snapshots.inBackground(emptyLog(db)));
+
   api.delete('/accounts/me', async ({ account }, reply) => {
     await deleteAccount(db, account);
     snapshots.entrantsChanged();
-    await waitAtMost(RECOUNT_WAIT_MS, snapshots.inBackground(snapshots.recount()));
+    await Promise.all([
+      emptyLog(db),
+      waitAtMost(RECOUNT_WAIT_MS, snapshots.inBackground(snapshots.recount())),
+    ]);
     return reply.status(202).send();
   });
 }
