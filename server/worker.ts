@@ -1,7 +1,7 @@
 // The slow reads. They run on worker threads, so that no request waits behind them.
 import { move, transferableSymbol, valueSymbol, workerData } from 'piscina';
 import { type Exam, EXAMS, type Program } from '../src/api/contract/schemas';
-import { buildSearchIndex } from '../src/api/contract/search';
+import { buildSearchIndex } from '../src/api/contract/searchIndex';
 import { programsOfExam, summarize } from './catalogue/program';
 import { readConfig, readConfigs } from './catalogue/settings';
 import { openReadOnly } from './database';

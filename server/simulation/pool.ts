@@ -1,6 +1,6 @@
 import { resultFor } from '../../src/api/contract/rules';
 import type { ExamConfig, ExamResult } from '../../src/api/contract/schemas';
-import { countWhile } from '../../src/api/contract/search';
+import { countWhile } from '../../src/api/contract/numbers';
 import { knownQuota, statOf, type StoredProgram } from '../catalogue/program';
 import { apply, merit, type Pass, priorityAt, runPass } from './pass';
 import { barrier } from './prediction';

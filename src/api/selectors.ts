@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { resultsUsed, sameOrder, sameResults } from './contract/rules';
 import { EXAMS, type Program } from './contract/schemas';
-import { buildSearchIndex } from './contract/search';
+import { buildSearchIndex } from './contract/searchIndex';
 import { idsOf, listKey, type LocalList, type Sitting } from './slices/lists';
 import type { State } from './state';
 
@@ -34,15 +34,21 @@ export function selectShownList(state: State): LocalList | undefined {
 export type Staleness = 'list' | 'results' | 'catalogue';
 
 /** What has changed since the list's saved run. It is worked out here so that it also holds offline. */
-export function selectStaleness(state: State, sitting: Sitting): Staleness | undefined {
-  const run = state.user.runs[listKey(sitting)];
-  const list = state.user.lists.byKey[listKey(sitting)];
-  if (!run || !list) return undefined;
-  const simulated = run.outcomes.map((outcome) => outcome.programId);
-  if (!sameOrder(simulated, idsOf(list.programs))) return 'list';
-  if (!sameResults(run.results, resultsUsed(selectResults(state), list, list.programs))) return 'results';
-  return run.catalogueChangedAt < state.user.configs[list.exam].catalogueChangedAt ? 'catalogue' : undefined;
-}
+export const selectStaleness = createSelector(
+  [
+    (state: State, list: Sitting) => state.user.runs[listKey(list)],
+    (state: State, list: Sitting) => state.user.lists.byKey[listKey(list)],
+    (state: State, list: Sitting) => state.user.configs[list.exam],
+    selectResults,
+  ],
+  (run, list, config, results): Staleness | undefined => {
+    if (!run || !list) return undefined;
+    const simulated = run.outcomes.map((outcome) => outcome.programId);
+    if (!sameOrder(simulated, idsOf(list.programs))) return 'list';
+    if (!sameResults(run.results, resultsUsed(results, list, list.programs))) return 'results';
+    return run.catalogueChangedAt < config.catalogueChangedAt ? 'catalogue' : undefined;
+  },
+);
 
 /** Every program that the phone holds, from the cache or on a list. */
 export const selectKnownPrograms = createSelector(

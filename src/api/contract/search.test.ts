@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { buildSearchIndex, PAGE_SIZE, search } from './search';
+import { PAGE_SIZE, search } from './search';
+import { buildSearchIndex } from './searchIndex';
 import { words } from './text';
 
 const program = (code, name, institution, city, more = {}) => ({

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider, ThemeProvider } from 'react-native-paper';
 import { refresh, runSimulation } from '../../api/actions';
@@ -14,12 +14,15 @@ import { greyed, layout, useAppTheme } from '../common/theme';
 import { OutcomeRow } from './OutcomeRow';
 import { RunSummary } from './RunSummary';
 
-function Run({ list, navigation }: { list: LocalList } & Pick<TabProps<'Simulation'>, 'navigation'>) {
+const Run = memo(function Run({
+  list,
+  navigation,
+}: { list: LocalList } & Pick<TabProps<'Simulation'>, 'navigation'>) {
   const dispatch = useAppDispatch();
   const run = useAppSelector((state) => state.user.runs[listKey(list)]);
   const running = useAppSelector((state) => !!state.status.running[listKey(list)]);
   const offline = useAppSelector((state) => state.status.offline);
-  const staleness = useAppSelector((state) => selectStaleness(state, list));
+  const staleness = useDeferredValue(useAppSelector((state) => selectStaleness(state, list)));
   const open = useCallback(
     (programId: string) => navigation.navigate('Program', { programId }),
     [navigation],
@@ -86,11 +89,12 @@ function Run({ list, navigation }: { list: LocalList } & Pick<TabProps<'Simulati
       <View style={styles.body}>{body()}</View>
     </>
   );
-}
+});
 
 export function SimulationScreen({ navigation }: TabProps<'Simulation'>) {
   const dispatch = useAppDispatch();
-  const list = useAppSelector(selectShownList);
+  // Lists are edited on another tab, and that tab's answer comes first.
+  const list = useDeferredValue(useAppSelector(selectShownList));
   // This is how a saved run learns that the catalogue has changed, or that the phone is offline.
   useFocusEffect(useCallback(() => dispatch(refresh()), [dispatch]));
   return (
