@@ -6,6 +6,7 @@ import { status } from './slices/status';
 import type { StateAccess } from './state';
 
 const FIRST_RETRY_MS = 1000;
+const PROBE_MS = 4000;
 const LONGEST_RETRY_MS = 15_000;
 
 export interface LocalStorage {
@@ -36,6 +37,12 @@ export class Sync {
     // A request in flight must not delay saving the edit that this call is for.
     if (this.working) void this.storage.flush();
     return (this.working ??= this.work());
+  }
+
+  /** Looks for the server after another request has lost it. At once, one blocked route would make this spin. */
+  probeLater(): void {
+    this.wantsPull = true;
+    if (!this.working) this.retryIn(PROBE_MS);
   }
 
   stop(): void {
@@ -97,8 +104,12 @@ export class Sync {
     if (failure !== this.lastFailure) this.store.dispatch(status.actions.syncFailingSet(!!failure));
     this.lastFailure = failure;
     this.failures = failure ? this.failures + 1 : 0;
-    if (!failure || this.stopped) return;
-    const delay = Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LONGEST_RETRY_MS);
+    if (failure) this.retryIn(Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LONGEST_RETRY_MS));
+  }
+
+  private retryIn(delay: number): void {
+    clearTimeout(this.retry);
+    if (this.stopped) return;
     // The spread keeps phones that lost the server together from all coming back together.
     this.retry = setTimeout(() => void this.now(), delay * (0.5 + Math.random() / 2));
   }

@@ -79,7 +79,8 @@ export function createStore(phone: Phone) {
       const before = seen;
       seen = { offline: now.offline, accountId: user.account.session?.accountId };
       if (seen.offline === before.offline && seen.accountId === before.accountId) return;
-      if (before.offline && !seen.offline) access.dispatch(catalogue.internalActions.onOnline());
+      if (seen.offline) return sync.probeLater();
+      if (before.offline) access.dispatch(catalogue.internalActions.onOnline());
       void sync.now({ read: true });
     };
     store.subscribe(follow);

@@ -194,6 +194,16 @@ test('5xx is told once and changes nothing', async () => {
   expect([notices(), phone.listed]).toEqual([[{ kind: 'serverFailed' }], ['YKS-CENG', 'YKS-TWO']]);
 });
 
+test('one route that a proxy blocks does not make the app spin', async () => {
+  await withList('YKS-CENG');
+  phone.requests = [];
+  phone.fault = (request) => (request === 'GET /programs' ? 'proxy 404' : 'none');
+  await phone.dispatch(catalogue.endpoints.search.initiate({ q: 'kimya' }));
+  await until(() => phone.requests.length > 4);
+  await sleep(200);
+  expect(phone.requests.length).toBeLessThan(10);
+});
+
 test('409 takes the later copy, and a later deletion elsewhere holds', async () => {
   const elsewhere = await withList('YKS-CENG');
   phone.fault = offline;

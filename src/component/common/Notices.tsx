@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { addToList } from '../../api/actions';
+import { addToList, selectAddProblem } from '../../api/actions';
 import { useAppDispatch, useAppSelector } from '../../api/hooks';
 import { type Notice, status } from '../../api/slices/status';
 import { resultName, sittingName } from './format';
@@ -29,9 +29,12 @@ function wording(notice: Notice): string {
 export function Notices() {
   const dispatch = useAppDispatch();
   const notice = useAppSelector((state) => state.status.notices.at(0));
+  const undoable = useAppSelector(
+    (state) => notice?.kind === 'removed' && !selectAddProblem(state, notice.program, notice.list),
+  );
   if (!notice) return null;
   const action =
-    notice.kind === 'removed'
+    notice.kind === 'removed' && undoable
       ? {
           label: t.notices.undo,
           onPress: () => dispatch(addToList(notice.list, notice.program, notice.index)),
