@@ -1,14 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import type { Program } from '../../api/contract/schemas';
 import { useAppSelector } from '../../api/hooks';
-import { listKey } from '../../api/slices/lists';
 import { examName, figure } from '../common/format';
 import { Figure, Figures } from '../common/parts';
 import { ProgramName, quotaLabel } from '../common/programParts';
 import { t } from '../common/strings';
-import { layout, useAppTheme } from '../common/theme';
+import { layout } from '../common/theme';
 
 export const ProgramRow = memo(function ProgramRow({
   program,
@@ -17,15 +16,9 @@ export const ProgramRow = memo(function ProgramRow({
   program: Program;
   onOpen(id: string): void;
 }) {
-  const { colors } = useAppTheme();
   const { lastYear, underFilled, baseRank, minScore } = program;
   const ranked =
     useAppSelector((state) => state.user.configs[program.exam].rankRequired) || baseRank !== null;
-  const listed = useAppSelector(({ user }) => {
-    const list =
-      user.lists.byKey[listKey({ exam: program.exam, year: user.configs[program.exam].currentYear })];
-    return list?.programs.some((each) => each.id === program.id);
-  });
   return (
     <TouchableRipple role="button" testID="program-row" onPress={() => onOpen(program.id)}>
       <View style={[layout.item, layout.stack]}>
@@ -46,11 +39,6 @@ export const ProgramRow = memo(function ProgramRow({
           )}
           <Figure label={quotaLabel(program)} value={figure(program.quota)} />
         </Figures>
-        {listed && (
-          <Text variant="labelLarge" style={{ color: colors.primary }}>
-            ✓ {t.search.listed}
-          </Text>
-        )}
       </View>
     </TouchableRipple>
   );

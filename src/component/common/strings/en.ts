@@ -89,7 +89,6 @@ export const en = {
     cachedFailed: 'The server did not answer. Showing programs saved on this device.',
     moreFailed: 'More programs could not be loaded.',
     notFilled: 'Did not fill',
-    listed: 'On your list',
   },
   program: {
     title: 'Program',

@@ -91,7 +91,6 @@ export const tr: typeof en = {
     cachedFailed: 'Sunucu yanıt vermedi. Bu cihazda kayıtlı programlar gösteriliyor.',
     moreFailed: 'Diğer programlar yüklenemedi.',
     notFilled: 'Dolmadı',
-    listed: 'Listende',
   },
   program: {
     title: 'Program',
