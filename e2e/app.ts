@@ -83,7 +83,7 @@ class App {
   }
 
   /** Real pointer events: down, an optional hold, a slow move, up. */
-  async gesture(locator, dx, dy, hold) {
+  async gesture(locator, dx, dy, hold, beforeLifting = () => {}) {
     await locator.hover({ trial: true });
     const box = await locator.boundingBox();
     const [x, y] = [box.x + box.width * 0.7, box.y + box.height / 2];
@@ -98,6 +98,7 @@ class App {
       await (this.hasTouch ? touch('touchMove', to) : mouse.move(to.x, to.y));
       await this.page.waitForTimeout(hold ? 30 : 5);
     }
+    await beforeLifting();
     // Lifting at speed starts a fling, and Chromium spends the next tap on stopping it.
     await this.page.waitForTimeout(150);
     await (this.hasTouch ? touch('touchEnd') : mouse.up());

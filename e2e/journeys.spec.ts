@@ -97,6 +97,18 @@ for (const hasTouch of [false, true]) {
   test.describe(hasTouch ? 'by touch' : 'by mouse', () => {
     test.use({ hasTouch });
 
+    test('an item held at the edge scrolls the list and lands beyond the first screen', async ({ app }) => {
+      const client = await app.startWith(FILLERS.slice(0, 24));
+      await app.tab('List');
+      await expect(app.rows('list')).toHaveCount(24);
+      await app.gesture(app.rows('list').first(), 0, 560, 900, () =>
+        expect(app.rows('list').nth(10)).toBeInViewport(),
+      );
+      const place = async () =>
+        (await client.get('/lists'))[0].items.findIndex((item) => item.programId === 'YKS-F1');
+      await expect.poll(place).toBeGreaterThan(8);
+    });
+
     test('a full list can be scrolled to its end and reordered there', async ({ app }) => {
       const client = await app.startWith(FILLERS.slice(0, 24));
       await app.tab('List');

@@ -144,3 +144,33 @@ test.each([
     expect(outcome.probability).toBeGreaterThan(0);
   },
 );
+
+test('in a pool above 10,000 lists, a run uses the caller’s latest edit and never their older entry', async () => {
+  const [me, rival] = [await candidate(100), await candidate(5000)];
+  await rival.saveList(['YKS-F1', 'YKS-F2']);
+  await me.saveList(['YKS-F1']);
+  await site.ok('import', site.file('seats.csv', 'exam,code,year,quota\nYKS,F1,2026,1\nYKS,F2,2026,1\n'));
+  await site.stop();
+  new Sqlite(path.join(site.dataDir, 'simulator.sqlite'))
+    .exec(
+      `with recursive crowd(seq) as (select 1000 union all select seq + 1 from crowd where seq < 11000)
+       insert into account select seq, seq, '', '', '' from crowd;
+       insert into list select id, seq, 'YKS', 2026, '[1]', 0 from account where seq >= 1000`,
+    )
+    .close();
+  await site.start();
+  const standing = async (user) =>
+    (await user.simulate(['YKS-F1', 'YKS-F2'])).outcomes.map(({ turnedAway, placedHere }) => [
+      turnedAway,
+      placedHere,
+    ]);
+  const [placed, refused] = [
+    [false, true],
+    [true, false],
+  ];
+  expect(await standing(me)).toEqual([placed, [false, false]]);
+  await me.saveResult('YKS/2026/SAY', 400, 9000);
+  expect(await standing(me)).toEqual([refused, placed]);
+  // The rival still meets the older entry, which shows that the pool was not rebuilt for the caller.
+  expect(await standing(rival)).toEqual([refused, placed]);
+});
