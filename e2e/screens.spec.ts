@@ -98,7 +98,7 @@ for (const [locale, width, height, colorScheme] of VARIANTS) {
       await app.press(app.rows('list').first().getByRole('button').last());
       await check('list-menu', page.getByRole('dialog'));
       await app.tap(new RegExp(`^${t.list.remove}$`));
-      await check('list-removed', app.text(t.notices.undo));
+      await check('list-removed', app.text(t.simulation.stale.list));
       await app.tab('Simulation');
       await check('simulation-stale', app.text(t.simulation.stale.list).last());
 

@@ -67,23 +67,18 @@ const editList =
     void sync.now();
   };
 
-const withAt = (programs: Program[], program: Program, index: number) => {
-  const others = programs.filter((each) => each.id !== program.id);
-  return [...others.slice(0, index), program, ...others.slice(index)];
-};
-
 export function selectAddProblem(state: State, program: Program, list: Sitting): AddProblem | undefined {
   const programIds = idsOf(state.user.lists.byKey[listKey(list)]?.programs ?? []);
   return addProblem(program, { ...list, programIds }, selectResults(state), state.user.configs[list.exam]);
 }
 
-/** Adds a program at the end or at an index, or answers why it may not be added. */
+/** Adds a program at the end, or answers why it may not be added. */
 export const addToList =
-  (list: Sitting, program: Program, index = Infinity): Thunk<AddProblem | undefined> =>
+  (list: Sitting, program: Program): Thunk<AddProblem | undefined> =>
   (dispatch, getState) => {
     const problem = selectAddProblem(getState(), program, list);
     if (problem) return problem;
-    dispatch(editList(list, (programs) => withAt(programs, programSchema.parse(program), index)));
+    dispatch(editList(list, (programs) => [...programs, programSchema.parse(program)]));
     dispatch(lists.actions.selected(listKey(list)));
     return undefined;
   };
@@ -91,19 +86,13 @@ export const addToList =
 export const moveInList = (list: Sitting, programId: string, places: number): Thunk =>
   editList(list, (programs) => {
     const from = idsOf(programs).indexOf(programId);
-    return from < 0 ? programs : withAt(programs, programs[from], Math.max(0, from + places));
+    const moved = [...programs];
+    if (from >= 0) moved.splice(Math.max(0, from + places), 0, ...moved.splice(from, 1));
+    return moved;
   });
 
-export const removeFromList =
-  ({ exam, year }: Sitting, programId: string): Thunk =>
-  (dispatch, getState) => {
-    const list = { exam, year };
-    const programs = getState().user.lists.byKey[listKey(list)]?.programs ?? [];
-    const index = idsOf(programs).indexOf(programId);
-    if (index < 0) return;
-    dispatch(editList(list, () => programs.filter((program) => program.id !== programId)));
-    dispatch(status.actions.noticed({ kind: 'removed', list, program: programs[index], index }));
-  };
+export const removeFromList = (list: Sitting, programId: string): Thunk =>
+  editList(list, (programs) => programs.filter((program) => program.id !== programId));
 
 /** Sends waiting edits, then runs the list. A failure leaves the last saved run in place. */
 export const runSimulation =

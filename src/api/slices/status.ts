@@ -1,6 +1,6 @@
 import { createSlice, isAction, type PayloadAction } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
-import type { Program } from '../contract/schemas';
+
 import type { Sitting } from './lists';
 import type { ResultIdentity } from './results';
 
@@ -9,8 +9,7 @@ export const USER_KEY = 'user';
 export type Notice =
   | { kind: 'serverFailed' | 'runOffline' | 'runFailed' | 'storageFailed' | 'replaced' }
   | { kind: 'resultRefused'; code: string; result: ResultIdentity }
-  | { kind: 'listRefused'; code: string; list: Sitting; names: string[] }
-  | { kind: 'removed'; list: Sitting; program: Program; index: number };
+  | { kind: 'listRefused'; code: string; list: Sitting; names: string[] };
 
 /** What is true only while the app is open. */
 export const status = createSlice({

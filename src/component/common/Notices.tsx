@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { addToList, selectAddProblem } from '../../api/actions';
 import { useAppDispatch, useAppSelector } from '../../api/hooks';
 import { type Notice, status } from '../../api/slices/status';
 import { resultName, sittingName } from './format';
@@ -12,8 +11,6 @@ const causeOf = (code: string) =>
 
 function wording(notice: Notice): string {
   switch (notice.kind) {
-    case 'removed':
-      return t.notices.removed(notice.program.name);
     case 'resultRefused':
       return t.notices.resultRefused(resultName(notice.result), causeOf(notice.code));
     case 'listRefused':
@@ -29,23 +26,13 @@ function wording(notice: Notice): string {
 export function Notices() {
   const dispatch = useAppDispatch();
   const notice = useAppSelector((state) => state.status.notices.at(0));
-  const undoable = useAppSelector(
-    (state) => notice?.kind === 'removed' && !selectAddProblem(state, notice.program, notice.list),
-  );
   if (!notice) return null;
-  const action =
-    notice.kind === 'removed' && undoable
-      ? {
-          label: t.notices.undo,
-          onPress: () => dispatch(addToList(notice.list, notice.program, notice.index)),
-        }
-      : { label: t.notices.ok };
   return (
     <Snackbar
       key={JSON.stringify(notice)}
       visible
       duration={'code' in notice ? Infinity : 6000}
-      action={{ ...action, contentStyle: styles.action }}
+      action={{ label: t.notices.ok, contentStyle: styles.action }}
       onDismiss={() => dispatch(status.actions.noticeDismissed())}
       wrapperStyle={styles.aboveBars}
     >

@@ -207,14 +207,12 @@ export const en = {
   },
   notices: {
     ok: 'OK',
-    undo: 'Undo',
     serverFailed: 'The server has a problem. Your data is safe on this device.',
     runOffline: 'A simulation needs a connection.',
     runFailed: 'The simulation failed. Try again shortly.',
     storageFailed:
       'This device could not save your change. Free some space, and stay online so that the server gets it.',
     replaced: 'A later change on the server replaced one of yours.',
-    removed: (name: string) => `Removed ${name}`,
     resultRefused: (name: string, cause: string) => `Your ${name} result was not saved: ${cause}.`,
     listRefused: (list: string, cause: string) => `Your ${list} list is kept only on this device: ${cause}.`,
     programsRefused: (list: string, names: string, cause: string) =>

@@ -208,13 +208,11 @@ export const tr: typeof en = {
   },
   notices: {
     ok: 'Tamam',
-    undo: 'Geri al',
     serverFailed: 'Sunucuda bir sorun var. Verilerin bu cihazda güvende.',
     runOffline: 'Simülasyon için bağlantı gerekir.',
     runFailed: 'Simülasyon tamamlanamadı. Birazdan yeniden dene.',
     storageFailed: 'Değişiklik bu cihaza kaydedilemedi. Yer aç ve sunucuya ulaşması için çevrimiçi kal.',
     replaced: 'Sunucudaki daha yeni bir değişiklik seninkinin yerini aldı.',
-    removed: (name) => `${name} çıkarıldı`,
     resultRefused: (name, cause) => `${name} sonucun kaydedilmedi: ${cause}.`,
     listRefused: (list, cause) => `${list} listen yalnızca bu cihazda duruyor: ${cause}.`,
     programsRefused: (list, names, cause) => `${list} listenden çıkarıldı (${cause}): ${names}`,
