@@ -8,7 +8,7 @@ import { memoize } from '../src/api/contract/text';
 import { ApiError } from './errors';
 import { migrations } from './migrations';
 
-/** Times are milliseconds since 1970. `seq` columns are compact internal keys; only `id`s leave the server. */
+/** Numeric times are milliseconds since 1970. `seq` columns are compact internal keys; routes use `id`s. */
 export interface Tables {
   secret: { name: string; value: string };
   exam: { exam: Exam; config: string };

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { Piscina } from 'piscina';
 import type { ExamConfigs } from '../src/api/contract/exams';
+import type { Sitting } from '../src/api/contract/rules';
 import { type Exam, EXAMS } from '../src/api/contract/schemas';
 import { readConfigs } from './catalogue/settings';
 import type { Database } from './database';
@@ -9,7 +10,7 @@ import type * as Tasks from './worker';
 
 type Built<Name extends keyof typeof Tasks> = Awaited<ReturnType<(typeof Tasks)[Name]>>;
 
-interface SittingSnapshots extends Tasks.Sitting {
+interface SittingSnapshots extends Sitting {
   offers: Snapshot<Built<'offers'>>;
   pool: Snapshot<{ offers: Built<'offers'>; pool: Built<'pool'> }>;
 }
@@ -91,7 +92,7 @@ export class Snapshots {
     for (const { pool } of this.sittingsOf(exam)) pool.changed();
   }
 
-  pool({ exam, year }: Tasks.Sitting) {
+  pool({ exam, year }: Sitting) {
     let sitting = this.sittings.get(`${exam}-${year}`);
     if (!sitting) {
       const offers = new Snapshot(() => this.run('offers', { exam, year }));

@@ -1,5 +1,6 @@
 // The slow reads. They run on worker threads, so that no request waits behind them.
 import { move, transferableSymbol, valueSymbol, workerData } from 'piscina';
+import type { Sitting } from '../src/api/contract/rules';
 import { type Exam, EXAMS, type Program } from '../src/api/contract/schemas';
 import { buildSearchIndex } from '../src/api/contract/searchIndex';
 import { programsOfExam, summarize } from './catalogue/program';
@@ -7,11 +8,6 @@ import { readConfig, readConfigs } from './catalogue/settings';
 import { openReadOnly } from './database';
 import { buildPool, type Entrant, type Offers, offersOf } from './simulation/pool';
 import { latestTrackRecords, type TrackRecords } from './simulation/trackRecord';
-
-export interface Sitting {
-  exam: Exam;
-  year: number;
-}
 
 const db = openReadOnly(workerData as string);
 

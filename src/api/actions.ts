@@ -1,12 +1,12 @@
 // What the user can do. Screens dispatch these and never reach the server themselves.
 import { Failure } from './Connection';
 import { round } from './contract/numbers';
-import { type AddProblem, addProblem, sameOrder, SCORE_DECIMALS } from './contract/rules';
+import { type AddProblem, addProblem, sameOrder, SCORE_DECIMALS, type Sitting } from './contract/rules';
 import { type ExamResult, type Program, programSchema, simulationRunSchema } from './contract/schemas';
 import { nextStamp, record } from './record';
-import { selectResults } from './selectors';
+import { selectListedIds, selectResults } from './selectors';
 import { account } from './slices/account';
-import { idsOf, listKey, lists, type Sitting } from './slices/lists';
+import { idsOf, listKey, lists } from './slices/lists';
 import { type ResultIdentity, resultKey } from './slices/results';
 import { runs } from './slices/runs';
 import { status } from './slices/status';
@@ -68,7 +68,7 @@ const editList =
   };
 
 export function selectAddProblem(state: State, program: Program, list: Sitting): AddProblem | undefined {
-  const programIds = idsOf(state.user.lists.byKey[listKey(list)]?.programs ?? []);
+  const programIds = selectListedIds(state, list);
   return addProblem(program, { ...list, programIds }, selectResults(state), state.user.configs[list.exam]);
 }
 

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { resultsUsed, sameOrder, sameResults } from './contract/rules';
+import { resultsUsed, sameOrder, sameResults, type Sitting } from './contract/rules';
 import { EXAMS, type Program } from './contract/schemas';
 import { buildSearchIndex } from './contract/searchIndex';
-import { idsOf, listKey, type LocalList, type Sitting } from './slices/lists';
+import { idsOf, listKey, type LocalList } from './slices/lists';
 import type { State } from './state';
 
 const newestFirstByExam = (a: Sitting, b: Sitting) =>
@@ -30,6 +30,9 @@ export function selectShownList(state: State): LocalList | undefined {
   const chosen = all.find((list) => listKey(list) === state.user.lists.selected);
   return chosen ?? all.find((list) => list.programs.length > 0) ?? all.at(0);
 }
+
+export const selectListedIds = (state: State, list: Sitting): string[] =>
+  idsOf(state.user.lists.byKey[listKey(list)]?.programs ?? []);
 
 export type Staleness = 'list' | 'results' | 'catalogue';
 

@@ -26,7 +26,8 @@ export function resultProblems({ year, scoreType, score, rank }: ResultValues, c
   return problems;
 }
 
-type Sitting = Pick<ExamResult, 'exam' | 'year'>;
+/** An exam in one year: what a list and a pool belong to. */
+export type Sitting = Pick<ExamResult, 'exam' | 'year'>;
 
 /** The result that a list uses for a score type: the newest that is not later than the list's year. */
 export function resultFor<R extends Sitting & ResultValues>(results: R[], list: Sitting, scoreType: string) {

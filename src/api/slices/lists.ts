@@ -1,10 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Exam, PreferenceList, Program } from '../contract/schemas';
-
-export interface Sitting {
-  exam: Exam;
-  year: number;
-}
+import type { Sitting } from '../contract/rules';
+import type { PreferenceList, Program } from '../contract/schemas';
 
 /** A list holds its programs whole, so that it reads the same with no network and no cache. */
 export interface LocalList extends Sitting {

@@ -1,7 +1,7 @@
 import { createSlice, isAction, type PayloadAction } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 
-import type { Sitting } from './lists';
+import type { Sitting } from '../contract/rules';
 import type { ResultIdentity } from './results';
 
 export const USER_KEY = 'user';

@@ -1,6 +1,5 @@
-import { SCORE_DECIMALS } from '../../api/contract/rules';
+import { SCORE_DECIMALS, type Sitting } from '../../api/contract/rules';
 import type { Exam } from '../../api/contract/schemas';
-import type { Sitting } from '../../api/slices/lists';
 import type { ResultIdentity } from '../../api/slices/results';
 
 // A browser names its language on `navigator`; a phone has only Intl.

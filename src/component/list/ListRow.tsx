@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { resultFor } from '../../api/contract/rules';
+import { resultFor, type Sitting } from '../../api/contract/rules';
 import type { Program } from '../../api/contract/schemas';
 import { useAppSelector } from '../../api/hooks';
-import { selectResults, selectStaleness } from '../../api/selectors';
-import { idsOf, listKey, type Sitting } from '../../api/slices/lists';
+import { selectListedIds, selectResults, selectStaleness } from '../../api/selectors';
+import { listKey } from '../../api/slices/lists';
 import { ChanceBadge, Position, ProgramName } from '../common/programParts';
 import { t } from '../common/strings';
 import { SwipeRow } from '../common/SwipeRow';
@@ -26,9 +26,7 @@ interface ItemProps {
 
 // The position and the chance read the store themselves, so that a reorder redraws them and not whole rows.
 function LivePosition({ list, program }: ItemProps) {
-  const index = useAppSelector(({ user }) =>
-    idsOf(user.lists.byKey[listKey(list)]?.programs ?? []).indexOf(program.id),
-  );
+  const index = useAppSelector((state) => selectListedIds(state, list).indexOf(program.id));
   return <Position value={index + 1} />;
 }
 

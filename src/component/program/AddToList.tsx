@@ -3,7 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { addToList, selectAddProblem } from '../../api/actions';
 import type { Program } from '../../api/contract/schemas';
 import { useAppDispatch, useAppSelector } from '../../api/hooks';
-import { idsOf, listKey, lists } from '../../api/slices/lists';
+import { selectListedIds } from '../../api/selectors';
+import { listKey, lists } from '../../api/slices/lists';
 import type { StackProps } from '../../navigation/routes';
 import { ConfirmDialog } from '../common/dialogs';
 import { examName } from '../common/format';
@@ -19,9 +20,7 @@ export function AddToList({
   const config = useAppSelector((state) => state.user.configs[exam]);
   const list = { exam, year: config.currentYear };
   const problem = useAppSelector((state) => selectAddProblem(state, program, list));
-  const index = useAppSelector((state) =>
-    idsOf(state.user.lists.byKey[listKey(list)]?.programs ?? []).indexOf(program.id),
-  );
+  const index = useAppSelector((state) => selectListedIds(state, list).indexOf(program.id));
   const [prompting, setPrompting] = useState(false);
   const reason =
     problem &&

@@ -59,7 +59,6 @@ const Run = memo(function Run({
             ListHeaderComponent={<RunSummary list={list} run={run} />}
             ItemSeparatorComponent={Divider}
             initialNumToRender={3}
-
             renderItem={({ item }) => {
               const program = run.programs.find((each) => each.id === item.programId);
               return program ? (
